@@ -1,0 +1,62 @@
+import type { Channel } from "../schemas/referenceData";
+
+/** The centre line of each shipping channel. © OpenStreetMap contributors. */
+export const CHANNELS: Channel[] = [
+  {
+    id: "welland",
+    upboundWaypoints: [
+      { lat: 43.2448, lng: -79.2167 },
+      { lat: 43.2269, lng: -79.2169 },
+      { lat: 43.2022, lng: -79.2074 },
+      { lat: 43.1819, lng: -79.1969 },
+      { lat: 43.1419, lng: -79.192 },
+      { lat: 43.1292, lng: -79.1929 },
+      { lat: 43.114, lng: -79.1963 },
+      { lat: 43.0926, lng: -79.208 },
+      { lat: 43.0665, lng: -79.2118 },
+      { lat: 43.0119, lng: -79.213 },
+      { lat: 42.9852, lng: -79.2183 },
+      { lat: 42.929, lng: -79.2394 },
+      { lat: 42.8892, lng: -79.2486 },
+      { lat: 42.8763, lng: -79.2488 },
+    ],
+  },
+  {
+    id: "south-shore",
+    upboundWaypoints: [
+      { lat: 45.5278, lng: -73.5274 },
+      { lat: 45.4904, lng: -73.5162 },
+      { lat: 45.4689, lng: -73.5043 },
+      { lat: 45.4608, lng: -73.502 },
+      { lat: 45.4352, lng: -73.5006 },
+      { lat: 45.4268, lng: -73.5024 },
+      { lat: 45.4197, lng: -73.5075 },
+      { lat: 45.4135, lng: -73.5156 },
+      { lat: 45.4097, lng: -73.5256 },
+      { lat: 45.4081, lng: -73.5355 },
+      { lat: 45.4077, lng: -73.5925 },
+      { lat: 45.402, lng: -73.6297 },
+      { lat: 45.404, lng: -73.6446 },
+      { lat: 45.4149, lng: -73.6699 },
+      { lat: 45.4167, lng: -73.6775 },
+      { lat: 45.417, lng: -73.6873 },
+      { lat: 45.4102, lng: -73.7122 },
+    ],
+  },
+  {
+    id: "beauharnois",
+    upboundWaypoints: [
+      { lat: 45.324, lng: -73.9146 },
+      { lat: 45.2956, lng: -73.9313 },
+      { lat: 45.2716, lng: -73.9494 },
+      { lat: 45.257, lng: -73.9631 },
+      { lat: 45.2422, lng: -73.9847 },
+      { lat: 45.2327, lng: -74.0029 },
+      { lat: 45.2263, lng: -74.0225 },
+      { lat: 45.2218, lng: -74.0486 },
+      { lat: 45.2196, lng: -74.0952 },
+      { lat: 45.2259, lng: -74.1148 },
+      { lat: 45.2311, lng: -74.162 },
+    ],
+  },
+];
