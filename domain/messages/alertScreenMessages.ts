@@ -1,0 +1,133 @@
+import type { Localized } from "../schemas/common";
+
+const en = {
+  title: "Alerts",
+  notify: "Notify",
+  notifyOn: (bridgeName: string) => `Alerts on for ${bridgeName}`,
+  notifyOff: (bridgeName: string) => `Alerts off for ${bridgeName}`,
+  changeQueued: "Saved. It takes effect when you’re back online.",
+
+  subscriptionsTitle: "Notify me",
+  subscriptionSwitch: (bridgeName: string) => `Alerts for ${bridgeName}`,
+  optionsHint: "Opens the alert options",
+  closesAndReopens: "Closes, reopens",
+  withEarlyWarning: "With early warning",
+  anyTime: "any time",
+  paused: "Paused",
+  pending: "Waiting to connect",
+  pendingRemoval: "Removed · waiting to connect",
+  delete: "Delete",
+  deleted: (bridgeName: string) => `Alerts removed for ${bridgeName}`,
+
+  emptyTitle: "No alerts yet",
+  emptyMessage: "Tap Notify on a bridge to get alerts.",
+  browseBridges: "See the bridges",
+  historyTitle: "Last 7 days",
+  historyEmpty: "Nothing so far. Your alerts stay here for 7 days.",
+  today: "Today",
+  yesterday: "Yesterday",
+  dayPattern: "EEEE, MMM d",
+
+  permissionTitle: "Notifications are off",
+  permissionMessage:
+    "Allow notifications for Bascule to hear when a bridge closes or reopens.",
+  openSettings: "Open settings",
+  allowNotifications: "Allow notifications",
+
+  channelNames: {
+    closed: "Bridge closed",
+    reopened: "Bridge reopened",
+    closing_soon: "Closing soon",
+  },
+};
+
+type AlertScreenMessages = typeof en;
+
+const fr: AlertScreenMessages = {
+  title: "Alertes",
+  notify: "M’avertir",
+  notifyOn: (bridgeName) => `Alertes activées\u00A0: ${bridgeName}`,
+  notifyOff: (bridgeName) => `Alertes désactivées\u00A0: ${bridgeName}`,
+  changeQueued: "Enregistré. S’appliquera au retour de la connexion.",
+
+  subscriptionsTitle: "M’avertir",
+  subscriptionSwitch: (bridgeName) => `Alertes pour ${bridgeName}`,
+  optionsHint: "Ouvre les options d’alerte",
+  closesAndReopens: "Fermeture, réouverture",
+  withEarlyWarning: "Avec préavis",
+  anyTime: "en tout temps",
+  paused: "En pause",
+  pending: "En attente de connexion",
+  pendingRemoval: "Supprimé · en attente de connexion",
+  delete: "Supprimer",
+  deleted: (bridgeName) => `Alertes supprimées\u00A0: ${bridgeName}`,
+
+  emptyTitle: "Aucune alerte",
+  emptyMessage:
+    "Touchez «\u00A0M’avertir\u00A0» sur un pont pour recevoir des alertes.",
+  browseBridges: "Voir les ponts",
+  historyTitle: "7 derniers jours",
+  historyEmpty: "Rien pour l’instant. Vos alertes restent ici 7 jours.",
+  today: "Aujourd’hui",
+  yesterday: "Hier",
+  dayPattern: "EEEE d MMM",
+
+  permissionTitle: "Notifications désactivées",
+  permissionMessage:
+    "Autorisez les notifications de Bascule pour savoir quand un pont ferme ou rouvre.",
+  openSettings: "Ouvrir les réglages",
+  allowNotifications: "Autoriser les notifications",
+
+  channelNames: {
+    closed: "Pont fermé",
+    reopened: "Pont rouvert",
+    closing_soon: "Fermeture imminente",
+  },
+};
+
+const es: AlertScreenMessages = {
+  title: "Alertas",
+  notify: "Avisarme",
+  notifyOn: (bridgeName) => `Alertas activadas: ${bridgeName}`,
+  notifyOff: (bridgeName) => `Alertas desactivadas: ${bridgeName}`,
+  changeQueued: "Guardado. Se aplicará cuando vuelva la conexión.",
+
+  subscriptionsTitle: "Avisarme",
+  subscriptionSwitch: (bridgeName) => `Alertas de ${bridgeName}`,
+  optionsHint: "Abre las opciones de alerta",
+  closesAndReopens: "Cierre, reapertura",
+  withEarlyWarning: "Con aviso previo",
+  anyTime: "a cualquier hora",
+  paused: "En pausa",
+  pending: "Esperando conexión",
+  pendingRemoval: "Eliminado · esperando conexión",
+  delete: "Eliminar",
+  deleted: (bridgeName) => `Alertas eliminadas: ${bridgeName}`,
+
+  emptyTitle: "Aún no hay alertas",
+  emptyMessage: "Toca «Avisarme» en un puente para recibir alertas.",
+  browseBridges: "Ver los puentes",
+  historyTitle: "Últimos 7 días",
+  historyEmpty: "Nada por ahora. Tus alertas se guardan aquí 7 días.",
+  today: "Hoy",
+  yesterday: "Ayer",
+  dayPattern: "EEEE d MMM",
+
+  permissionTitle: "Notificaciones desactivadas",
+  permissionMessage:
+    "Permite las notificaciones de Bascule para saber cuándo un puente cierra o reabre.",
+  openSettings: "Abrir ajustes",
+  allowNotifications: "Permitir notificaciones",
+
+  channelNames: {
+    closed: "Puente cerrado",
+    reopened: "Puente reabierto",
+    closing_soon: "Cierre próximo",
+  },
+};
+
+export const ALERT_SCREEN_MESSAGES: Localized<AlertScreenMessages> = {
+  en,
+  fr,
+  es,
+};
