@@ -7,7 +7,7 @@ export type CatalogBridge = BridgeReference &
     upstreamName: string;
   };
 
-/** Every lift bridge, in upbound order. Approaches © OpenStreetMap contributors. */
+/** Every lift bridge, in canal order. Approaches © OpenStreetMap contributors. */
 export const CATALOG_BRIDGES: CatalogBridge[] = [
   {
     id: "lakeshore-rd",

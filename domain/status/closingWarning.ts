@@ -11,7 +11,7 @@ const WARNING_RELEASE_LEAD_MS = 15 * MINUTE_MS;
 const CLOSING_BEFORE_ARRIVAL_MS = 8 * MINUTE_MS;
 
 /** An announced arrival that is further in the past announces no lift. */
-const MAX_ARRIVAL_DELAY_MS = 15 * MINUTE_MS;
+export const MAX_ARRIVAL_DELAY_MS = 15 * MINUTE_MS;
 
 export type ClosingWarning = {
   /** Null when the time is unknown or has passed. */
