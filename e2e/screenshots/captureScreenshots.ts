@@ -1,0 +1,91 @@
+// Usage: npm run screenshots -- [name pattern] [--variant light --variant dark]
+import { mkdir, readdir, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { parseArgs } from "node:util";
+
+import pMap from "p-map";
+import type { Browser } from "playwright-core";
+
+import { startAppServer } from "@/e2e/support/appServer";
+import { launchBrowser } from "@/e2e/support/browser";
+
+import { captureScene } from "./captureScene";
+import { renderContactSheet, type Screenshot } from "./contactSheet";
+import type { Scene } from "./scene";
+import { VARIANTS } from "./variants";
+
+const SCENE_DIRECTORY = path.join(__dirname, "scenes");
+const OUTPUT_DIRECTORY = path.join(__dirname, "output");
+const SCREENSHOTS_PER_SHEET = 5;
+const CONCURRENT_PAGE_COUNT = 2;
+
+/** Every `*Scenes.ts` file exports its list as `SCENES`. */
+async function loadScenes(): Promise<Scene[]> {
+  const fileNames = (await readdir(SCENE_DIRECTORY)).filter((name) =>
+    name.endsWith("Scenes.ts"),
+  );
+  const sceneFiles: { SCENES: Scene[] }[] = await Promise.all(
+    fileNames.map((name) => import(path.join(SCENE_DIRECTORY, name))),
+  );
+  return sceneFiles.flatMap((sceneFile) => sceneFile.SCENES);
+}
+
+async function writeImage(name: string, png: Buffer): Promise<string> {
+  const filePath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, png);
+  return filePath;
+}
+
+async function writeContactSheets(
+  browser: Browser,
+  screenshots: Screenshot[],
+): Promise<void> {
+  for (
+    let index = 0;
+    index < screenshots.length;
+    index += SCREENSHOTS_PER_SHEET
+  ) {
+    const group = screenshots.slice(index, index + SCREENSHOTS_PER_SHEET);
+    const png = await renderContactSheet(browser, group);
+    console.log(await writeImage(`sheets/${group[0]?.label}`, png));
+  }
+}
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { variant: { type: "string", multiple: true } },
+  });
+  const namePattern = new RegExp(positionals[0] ?? "");
+  const variants = VARIANTS.filter(
+    ({ name }) => values.variant?.includes(name) ?? true,
+  );
+  const captures = (await loadScenes())
+    .filter((scene) => namePattern.test(scene.name))
+    .flatMap((scene) => variants.map((variant) => ({ scene, variant })));
+
+  const appServer = await startAppServer();
+  const browser = await launchBrowser();
+  const screenshots: Screenshot[] = await pMap(
+    captures,
+    async ({ scene, variant }) => {
+      const label = `${scene.name}.${variant.name}`;
+      try {
+        const png = await captureScene(browser, appServer.url, scene, variant);
+        await writeImage(label, png);
+        return [{ label, png }];
+      } catch (error) {
+        console.error(`${label} failed:`, error);
+        process.exitCode = 1;
+        return [];
+      }
+    },
+    { concurrency: CONCURRENT_PAGE_COUNT },
+  ).then((results) => results.flat());
+  await writeContactSheets(browser, screenshots);
+  await browser.close();
+  await appServer.stop();
+}
+
+void main();
