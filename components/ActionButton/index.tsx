@@ -1,0 +1,106 @@
+import type { Palette } from "@bascule/domain/display/palette";
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon, type IconName } from "@/components/Icon";
+import {
+  BORDER_WIDTH,
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  RADII,
+  SPACING,
+} from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+
+type Variant = "primary" | "outlined" | "selected" | "destructive";
+
+export type ActionButtonProps = Omit<PressableProps, "style" | "children"> & {
+  label: string;
+  icon?: IconName;
+  /** "selected" is a toggle that is on. Default: "primary". */
+  variant?: Variant;
+  /** Shows a spinner and ignores presses. Default: false. */
+  isLoading?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+const ICON_SIZE = 18;
+
+function getVariantColors(theme: Palette, variant: Variant) {
+  const { fill, onFill } = theme.status.closed;
+  return {
+    primary: { fill: theme.accent, border: theme.accent, text: theme.onAccent },
+    outlined: {
+      fill: theme.background,
+      border: theme.border,
+      text: theme.textPrimary,
+    },
+    selected: {
+      fill: theme.accentTint,
+      border: theme.accent,
+      text: theme.accent,
+    },
+    destructive: { fill, border: fill, text: onFill },
+  }[variant];
+}
+
+export function ActionButton({
+  label,
+  icon,
+  variant = "primary",
+  isLoading = false,
+  disabled,
+  style,
+  ...pressableProps
+}: ActionButtonProps) {
+  const { fill, border, text } = getVariantColors(useTheme(), variant);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: fill, borderColor: border },
+        pressed && { opacity: PRESSED_OPACITY },
+        disabled && { opacity: DISABLED_OPACITY },
+        style,
+      ]}
+      {...pressableProps}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={text} style={styles.spinner} />
+      ) : (
+        icon && <Icon name={icon} size={ICON_SIZE} color={text} />
+      )}
+      <AppText variant="button" color={text} style={styles.label}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 48,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.button,
+    borderWidth: BORDER_WIDTH,
+  },
+  spinner: { width: ICON_SIZE, height: ICON_SIZE },
+  label: { flexShrink: 1, textAlign: "center" },
+});

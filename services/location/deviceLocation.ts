@@ -1,0 +1,44 @@
+import type { Coordinates } from "@bascule/domain/schemas/common";
+import * as Location from "expo-location";
+
+import type { LocationPermission, LocationService } from "./locationService";
+
+const POSITION_TIMEOUT_MS = 6000;
+
+async function readPermission(
+  request: Promise<Location.LocationPermissionResponse>,
+): Promise<LocationPermission> {
+  const response = await request.catch(() => null);
+  return response?.status ?? "denied";
+}
+
+/** Null when `request` fails, as with location services off, or times out. */
+async function readPosition(
+  request: Promise<Location.LocationObject | null>,
+): Promise<Coordinates | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<null>((resolve) => {
+    timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+  });
+  const location = await Promise.race([request.catch(() => null), timeout]);
+  clearTimeout(timer);
+  if (location === null) return null;
+  return { lat: location.coords.latitude, lng: location.coords.longitude };
+}
+
+export function createDeviceLocation(): LocationService {
+  return {
+    getPermission: () =>
+      readPermission(Location.getForegroundPermissionsAsync()),
+    requestPermission: () =>
+      readPermission(Location.requestForegroundPermissionsAsync()),
+    getLastKnownPosition: () =>
+      readPosition(Location.getLastKnownPositionAsync()),
+    getCurrentPosition: () =>
+      readPosition(
+        Location.getCurrentPositionAsync({
+          accuracy: Location.Accuracy.Balanced,
+        }),
+      ),
+  };
+}
