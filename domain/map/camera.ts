@@ -54,3 +54,13 @@ export function fitCameraAround(
   });
   return fitCamera([center, ...points, ...mirroredPoints], viewport, maxZoom);
 }
+
+/** West, south, east, north: where the centre of the bundled basemap can be. */
+export const CENTER_BOUNDS: [number, number, number, number] = [
+  -81.5, 41.8, -72, 47,
+];
+
+export function isWithinCenterBounds({ lat, lng }: Coordinates): boolean {
+  const [west, south, east, north] = CENTER_BOUNDS;
+  return lng >= west && lng <= east && lat >= south && lat <= north;
+}

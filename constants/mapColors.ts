@@ -1,0 +1,35 @@
+import type { Appearance } from "@bascule/domain/display/palette";
+
+const LIGHT_COLORS = {
+  land: "#EFF2F0",
+  urban: "#E5E9E7",
+  water: "#BFE0EA",
+  channel: "#9CD0E0",
+  road: "#FFFFFF",
+  roadCasing: "#D5DCDA",
+  freeway: "#DDE3E4",
+  freewayCasing: "#BAC4C6",
+  border: "#9AA6A9",
+  waterLabel: "#2B6072",
+  userLocation: "#1668E3",
+  vessel: "#33474C",
+};
+
+/** Neutral land and roads, so that green, amber and red only mean a status. */
+export const MAP_COLORS: Record<Appearance, typeof LIGHT_COLORS> = {
+  light: LIGHT_COLORS,
+  dark: {
+    land: "#151E20",
+    urban: "#1A2528",
+    water: "#0F3340",
+    channel: "#184C5E",
+    road: "#2F3D41",
+    roadCasing: "#263336",
+    freeway: "#415256",
+    freewayCasing: "#334245",
+    border: "#56666A",
+    waterLabel: "#86B9CA",
+    userLocation: "#5AA2FF",
+    vessel: "#D5DFE0",
+  },
+};

@@ -1,0 +1,190 @@
+import { CHANNELS } from "@bascule/domain/catalog/channels";
+import type { Appearance } from "@bascule/domain/display/palette";
+import { MAX_ZOOM } from "@bascule/domain/map/camera";
+import type {
+  LayerSpecification,
+  LineLayerSpecification,
+  SourceSpecification,
+  StyleSpecification,
+} from "@maplibre/maplibre-react-native";
+import type { GeoJSON } from "geojson";
+
+import borders from "@/assets/basemap/borders.json";
+import crossings from "@/assets/basemap/crossings.json";
+import rivers from "@/assets/basemap/rivers.json";
+import roads from "@/assets/basemap/roads.json";
+import urban from "@/assets/basemap/urban.json";
+import water from "@/assets/basemap/water.json";
+import { MAP_COLORS } from "@/constants/mapColors";
+
+type LinePaint = NonNullable<LineLayerSpecification["paint"]>;
+type ZoomStop = [zoom: number, value: number];
+
+const CHANNEL_LINES: GeoJSON = {
+  type: "FeatureCollection",
+  features: CHANNELS.map(({ upboundWaypoints }) => ({
+    type: "Feature",
+    properties: {},
+    geometry: {
+      type: "LineString",
+      coordinates: upboundWaypoints.map(({ lat, lng }) => [lng, lat]),
+    },
+  })),
+};
+
+const CASING_WIDTH = 2;
+/** Further out, a road is too thin for two colours and shows only its casing. */
+const FILL_MIN_ZOOM = 9.8;
+
+/** TypeScript infers `string` for the `type` fields of an imported JSON file. */
+function buildSource(data: object): SourceSpecification {
+  return { type: "geojson", data: data as GeoJSON };
+}
+
+/** A value that grows from `first` to `last` like a distance on the ground. */
+function scaleWithZoom(
+  first: ZoomStop,
+  last: ZoomStop,
+): NonNullable<LinePaint["line-width"]> {
+  return ["interpolate", ["exponential", 1.5], ["zoom"], ...first, ...last];
+}
+
+function buildLineLayer(
+  id: string,
+  source: string,
+  paint: LinePaint,
+): LineLayerSpecification {
+  const layout = { "line-cap": "round", "line-join": "round" } as const;
+  return { id, type: "line", source, layout, paint };
+}
+
+type RoadStyle = {
+  kind: "freeway" | "road";
+  color: string;
+  casingColor: string;
+  minZoom: number;
+  maxWidth: number;
+};
+
+function buildRoadLayer(
+  source: string,
+  part: "casing" | "fill",
+  { kind, color, casingColor, minZoom, maxWidth }: RoadStyle,
+): LineLayerSpecification {
+  const isCasing = part === "casing";
+  return {
+    ...buildLineLayer(`${source}-${kind}-${part}`, source, {
+      "line-color": isCasing ? casingColor : color,
+      "line-width": isCasing
+        ? scaleWithZoom([minZoom, 0.7], [MAX_ZOOM, maxWidth + CASING_WIDTH])
+        : scaleWithZoom([FILL_MIN_ZOOM, 0], [MAX_ZOOM, maxWidth]),
+      "line-opacity": scaleWithZoom([minZoom, 0], [minZoom + 1, 1]),
+    }),
+    filter: ["==", ["get", "kind"], kind],
+    minzoom: minZoom,
+  };
+}
+
+function buildLayers(appearance: Appearance): LayerSpecification[] {
+  const colors = MAP_COLORS[appearance];
+  const road: RoadStyle = {
+    kind: "road",
+    color: colors.road,
+    casingColor: colors.roadCasing,
+    minZoom: 8,
+    maxWidth: 5,
+  };
+  const freeway: RoadStyle = {
+    kind: "freeway",
+    color: colors.freeway,
+    casingColor: colors.freewayCasing,
+    minZoom: 3,
+    maxWidth: 7,
+  };
+  return [
+    {
+      id: "land",
+      type: "background",
+      paint: { "background-color": colors.land },
+    },
+    {
+      id: "urban",
+      type: "fill",
+      source: "urban",
+      // The outlines are too coarse for a close view.
+      paint: {
+        "fill-color": colors.urban,
+        "fill-opacity": scaleWithZoom([9.5, 1], [11.5, 0]),
+      },
+    },
+    {
+      id: "water",
+      type: "fill",
+      source: "water",
+      paint: { "fill-color": colors.water },
+    },
+    buildLineLayer("rivers", "rivers", {
+      "line-color": colors.water,
+      "line-width": scaleWithZoom([5, 1], [MAX_ZOOM, 48]),
+    }),
+    buildLineLayer("borders", "borders", {
+      "line-color": colors.border,
+      "line-dasharray": [3, 3],
+    }),
+    buildRoadLayer("roads", "casing", road),
+    buildRoadLayer("roads", "fill", road),
+    // The channel covers the ordinary roads, so only a real crossing spans it.
+    buildLineLayer("channels", "channels", {
+      // Each end fades into the lake or river that it opens onto.
+      "line-gradient": [
+        "interpolate",
+        ["linear"],
+        ["line-progress"],
+        0,
+        colors.water,
+        0.05,
+        colors.channel,
+        0.97,
+        colors.channel,
+        1,
+        colors.water,
+      ],
+      "line-width": scaleWithZoom([5, 2], [MAX_ZOOM, 28]),
+    }),
+    {
+      ...buildLineLayer("railways", "crossings", {
+        "line-color": colors.border,
+        "line-width": 2,
+        "line-dasharray": [2, 2],
+      }),
+      filter: ["==", ["get", "kind"], "rail"],
+      minzoom: 10,
+    },
+    buildRoadLayer("crossings", "casing", road),
+    buildRoadLayer("crossings", "fill", road),
+    buildRoadLayer("roads", "casing", freeway),
+    buildRoadLayer("crossings", "casing", freeway),
+    buildRoadLayer("roads", "fill", freeway),
+    buildRoadLayer("crossings", "fill", freeway),
+  ];
+}
+
+/**
+ * The bundled basemap. It makes no request, and so has no text: a symbol layer
+ * needs a glyph server. Place names are markers.
+ */
+export function buildBasemapStyle(appearance: Appearance): StyleSpecification {
+  return {
+    version: 8,
+    sources: {
+      borders: buildSource(borders),
+      channels: { type: "geojson", data: CHANNEL_LINES, lineMetrics: true },
+      crossings: buildSource(crossings),
+      rivers: buildSource(rivers),
+      roads: buildSource(roads),
+      urban: buildSource(urban),
+      water: buildSource(water),
+    },
+    layers: buildLayers(appearance),
+  };
+}
