@@ -16,6 +16,9 @@ export const REPORT_MAX_AGE_MS = 3 * MINUTE_MS;
 /** From this speed, a single report's speed and course are more than noise. */
 export const MIN_RELIABLE_SPEED_KN = 2;
 
+/** The first direction needs less evidence, since it reverses nothing. */
+const MIN_INITIAL_SPEED_KN = 1;
+
 /** Slower vessels are judged by displacement, with margins for GPS noise. */
 const MIN_ADVANCE_METERS = 30;
 const MIN_REVERSAL_METERS = 100;
@@ -48,7 +51,9 @@ function detectMovement(
   position: ChannelPosition,
   { speedKn, courseDeg }: PositionReport,
 ): Direction | null {
-  if (courseDeg !== null && (speedKn ?? 0) >= MIN_RELIABLE_SPEED_KN) {
+  const minSpeedKn =
+    previous.direction === null ? MIN_INITIAL_SPEED_KN : MIN_RELIABLE_SPEED_KN;
+  if (courseDeg !== null && (speedKn ?? 0) >= minSpeedKn) {
     const courseDirection = getCourseDirection(position, courseDeg);
     if (courseDirection !== null) return courseDirection;
   }

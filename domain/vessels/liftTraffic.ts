@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "../time/durations";
 import {
   isReportRecent,
   projectArrivalMs,
@@ -10,10 +11,11 @@ import type { Calibration } from "./calibration";
 import { MIN_RELIABLE_SPEED_KN } from "./channelProgress";
 import { getSpan, LOCK_ZONE_METERS } from "./spans";
 
-/** Recorded lifts started with the vessel at most 2,000 m from the span. */
+// Recorded lifts started with the ship at most 2,000 m or 15 minutes away.
 const MAX_CAUSE_DISTANCE_METERS = 2500;
+const MAX_CAUSE_TRAVEL_TIME_MS = 15 * MINUTE_MS;
 
-/** Extends that limit for a bridge whose learned lift distance is near it. */
+/** Extends these limits for a bridge whose learned lift distance is near them. */
 const MAX_CAUSE_DISTANCE_FACTOR = 1.5;
 
 /** The vessels that the current closure serves, or that one starting now would. */
@@ -33,17 +35,17 @@ function isInsideLiftDistance(approach: Approach, calibration: Calibration) {
 }
 
 function isCauseCandidate(approach: Approach, calibration: Calibration) {
-  const { motion, distanceMeters, direction } = approach;
+  const { motion, distanceMeters, direction, reportedAtMs } = approach;
   if (motion === "moored") return false;
   const liftDistanceMeters = calibration.liftDistanceMeters[direction];
-  const maxDistanceMeters =
-    motion === "moving" && !approach.isSmallCraft
-      ? Math.max(
-          MAX_CAUSE_DISTANCE_METERS,
-          MAX_CAUSE_DISTANCE_FACTOR * liftDistanceMeters,
-        )
-      : Math.max(LOCK_ZONE_METERS, liftDistanceMeters);
-  return distanceMeters <= maxDistanceMeters;
+  if (motion === "waiting" || approach.isSmallCraft || approach.isBehindLock) {
+    return distanceMeters <= Math.max(LOCK_ZONE_METERS, liftDistanceMeters);
+  }
+  return (
+    distanceMeters <= MAX_CAUSE_DISTANCE_METERS ||
+    distanceMeters <= MAX_CAUSE_DISTANCE_FACTOR * liftDistanceMeters ||
+    projectArrivalMs(approach, 0) - reportedAtMs <= MAX_CAUSE_TRAVEL_TIME_MS
+  );
 }
 
 /** `candidates` is nearest first. */

@@ -13,7 +13,7 @@ import type { Logger } from "pino";
 
 import { recordPredictions } from "../accuracy/recordPredictions";
 import type { Database } from "../database/database";
-import { sleep } from "../sleep";
+import { sleepUnlessAborted } from "../sleep";
 import type { BridgeChange } from "../status/bridgeChange";
 import type { AisAddress } from "./aisConnection";
 import { startAisIngest } from "./aisIngest";
@@ -81,7 +81,7 @@ export async function startVesselTracking(options: VesselTrackingOptions) {
       await task().catch((err: unknown) =>
         logger.error({ err, task: task.name }, "Vessel task failed"),
       );
-      await sleep(intervalMs, abortController.signal);
+      await sleepUnlessAborted(intervalMs, abortController.signal);
     }
   }
 
