@@ -42,6 +42,7 @@ export const activityContentSchema = z.object({
   bridgeId: z.string(),
   bridgeName: z.string(),
   locale: localeSchema,
+  updatedAtMs: z.number(),
   /** After this time the device shows `stale` instead of `current`. */
   staleAtMs: z.number(),
   current: activityViewSchema,
@@ -92,6 +93,7 @@ export function buildActivityContent(input: ActivityInput): ActivityContent {
     bridgeId: bridge.id,
     bridgeName: bridge.names[locale],
     locale,
+    updatedAtMs: Date.parse(bridge.updatedAt),
     staleAtMs,
     current: buildActivityView(input),
     stale: buildActivityView({ ...input, nowMs: staleAtMs + 1 }),
