@@ -7,7 +7,10 @@ const MAX_TIME_RANGE_COUNT = 2;
 const MAX_WIDGET_BRIDGE_COUNT = 50;
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
-const pushTokenSchema = z.string().min(1).max(MAX_PUSH_TOKEN_LENGTH);
+const pushTokenSchema = z
+  .string()
+  .max(MAX_PUSH_TOKEN_LENGTH)
+  .regex(/^[\w:.-]+$/);
 const minuteOfDaySchema = z.int().min(0).max(LAST_MINUTE_OF_DAY);
 
 export const platformSchema = z.enum(["ios", "android"]);
