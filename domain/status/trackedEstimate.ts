@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "../time/durations";
 
 const LOWERING_DURATION_MS = 2 * MINUTE_MS;
-const MAX_TRACKED_TIME_AGE_MS = MINUTE_MS;
+export const MAX_TRACKED_TIME_AGE_MS = MINUTE_MS;
 
 export function isTrackedTimeUsable(trackedMs: number, nowMs: number): boolean {
   return nowMs - trackedMs <= MAX_TRACKED_TIME_AGE_MS;
