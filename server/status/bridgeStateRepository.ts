@@ -2,6 +2,7 @@ import {
   CATALOG_BRIDGES,
   type CatalogBridge,
 } from "@bascule/domain/catalog/bridges";
+import type { Bridge } from "@bascule/domain/schemas/bridge";
 import {
   createInitialState,
   type BridgeState,
@@ -45,6 +46,19 @@ export async function loadBridgeStates(
       ? applyCatalogFields(state, bridge)
       : createInitialState(bridge, initialTimeMs);
   });
+}
+
+/** The committed `Bridge`, or null when it has no valid row. */
+export async function loadBridge(
+  database: Database,
+  bridgeId: string,
+): Promise<Bridge | null> {
+  const row = await database
+    .selectFrom("bridgeStates")
+    .selectAll()
+    .where("bridgeId", "=", bridgeId)
+    .executeTakeFirst();
+  return parseRow(row)?.bridge ?? null;
 }
 
 /** The ids of the bridges whose row is damaged or has another version. */

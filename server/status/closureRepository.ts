@@ -12,6 +12,8 @@ import type { Database, Tables } from "../database/database";
 /** PostgreSQL accepts 65,535 parameters per statement. */
 const MAX_ROWS_PER_INSERT = 1000;
 
+const IS_ENDED = sql`ended_at is not null`;
+
 type ClosureRow = Selectable<Tables["closures"]>;
 
 function convertRow(row: ClosureRow): ClosureRecord {
@@ -71,9 +73,17 @@ export function loadRecentClosures(
   return loadNewestClosures(
     database,
     CATALOG_BRIDGES.map(({ id }) => id),
-    sql`ended_at is not null`,
+    IS_ENDED,
     RECENT_CLOSURE_COUNT,
   );
+}
+
+export async function loadLastClosure(
+  database: Database,
+  bridgeId: string,
+): Promise<ClosureRecord | null> {
+  const [closure] = await loadNewestClosures(database, [bridgeId], IS_ENDED, 1);
+  return closure ?? null;
 }
 
 /** The closures of `bridgeIds` that `getDurationQuartiles` can use. */
