@@ -17,7 +17,8 @@ const MAX_CACHED_TRANSIT_COUNT = 50;
 /** The span stays raised when the next ship's lift would start within this time. */
 const MIN_REOPENING_MS = 2 * MINUTE_MS;
 
-export const DEFAULT_SEED = "development";
+/** With this seed, no other ship extends the lifts that `ROUTES` aligns. */
+export const DEFAULT_SEED = "development-13";
 
 export type ScheduleOptions = { originMs: number; seed: string };
 
