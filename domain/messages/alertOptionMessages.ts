@@ -19,7 +19,6 @@ const en = {
     "In Eastern Time, like the bridges. After a “closed” alert, you always hear when it reopens.",
   removeAlerts: "Remove these alerts",
   done: "Done",
-  cancel: "Cancel",
 };
 
 type AlertOptionMessages = typeof en;
@@ -43,7 +42,6 @@ const fr: AlertOptionMessages = {
     "À l’heure de l’Est, comme les ponts. Une alerte de fermeture est toujours suivie de celle de la réouverture.",
   removeAlerts: "Supprimer ces alertes",
   done: "Terminé",
-  cancel: "Annuler",
 };
 
 const es: AlertOptionMessages = {
@@ -65,7 +63,6 @@ const es: AlertOptionMessages = {
     "En hora del Este, como los puentes. Tras una alerta de cierre, siempre recibirás la de reapertura.",
   removeAlerts: "Eliminar estas alertas",
   done: "Listo",
-  cancel: "Cancelar",
 };
 
 export const ALERT_OPTION_MESSAGES: Localized<AlertOptionMessages> = {

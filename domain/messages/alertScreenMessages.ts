@@ -15,7 +15,8 @@ const en = {
   anyTime: "any time",
   paused: "Paused",
   pending: "Waiting to connect",
-  pendingRemoval: "Removed · waiting to connect",
+  pendingChanges:
+    "Your changes are saved and will be sent when you’re back online.",
   delete: "Delete",
   deleted: (bridgeName: string) => `Alerts removed for ${bridgeName}`,
 
@@ -24,14 +25,10 @@ const en = {
   browseBridges: "See the bridges",
   historyTitle: "Last 7 days",
   historyEmpty: "Nothing so far. Your alerts stay here for 7 days.",
-  today: "Today",
-  yesterday: "Yesterday",
-  dayPattern: "EEEE, MMM d",
 
   permissionTitle: "Notifications are off",
   permissionMessage:
     "Allow notifications for Bascule to hear when a bridge closes or reopens.",
-  openSettings: "Open settings",
   allowNotifications: "Allow notifications",
 
   channelNames: {
@@ -58,7 +55,8 @@ const fr: AlertScreenMessages = {
   anyTime: "en tout temps",
   paused: "En pause",
   pending: "En attente de connexion",
-  pendingRemoval: "Supprimé · en attente de connexion",
+  pendingChanges:
+    "Vos changements sont enregistrés et seront envoyés au retour de la connexion.",
   delete: "Supprimer",
   deleted: (bridgeName) => `Alertes supprimées\u00A0: ${bridgeName}`,
 
@@ -68,14 +66,10 @@ const fr: AlertScreenMessages = {
   browseBridges: "Voir les ponts",
   historyTitle: "7 derniers jours",
   historyEmpty: "Rien pour l’instant. Vos alertes restent ici 7 jours.",
-  today: "Aujourd’hui",
-  yesterday: "Hier",
-  dayPattern: "EEEE d MMM",
 
   permissionTitle: "Notifications désactivées",
   permissionMessage:
     "Autorisez les notifications de Bascule pour savoir quand un pont ferme ou rouvre.",
-  openSettings: "Ouvrir les réglages",
   allowNotifications: "Autoriser les notifications",
 
   channelNames: {
@@ -100,7 +94,8 @@ const es: AlertScreenMessages = {
   anyTime: "a cualquier hora",
   paused: "En pausa",
   pending: "Esperando conexión",
-  pendingRemoval: "Eliminado · esperando conexión",
+  pendingChanges:
+    "Tus cambios están guardados y se enviarán cuando vuelva la conexión.",
   delete: "Eliminar",
   deleted: (bridgeName) => `Alertas eliminadas: ${bridgeName}`,
 
@@ -109,14 +104,10 @@ const es: AlertScreenMessages = {
   browseBridges: "Ver los puentes",
   historyTitle: "Últimos 7 días",
   historyEmpty: "Nada por ahora. Tus alertas se guardan aquí 7 días.",
-  today: "Hoy",
-  yesterday: "Ayer",
-  dayPattern: "EEEE d MMM",
 
   permissionTitle: "Notificaciones desactivadas",
   permissionMessage:
     "Permite las notificaciones de Bascule para saber cuándo un puente cierra o reabre.",
-  openSettings: "Abrir ajustes",
   allowNotifications: "Permitir notificaciones",
 
   channelNames: {

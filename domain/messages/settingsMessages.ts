@@ -27,7 +27,6 @@ const en = {
   clearMessage:
     "This deletes your followed bridges, alerts, alert history and live views from this phone, and this phone’s registration from our server. It can’t be undone.",
   clearConfirm: "Clear",
-  cancel: "Cancel",
   cleared: "Your data is cleared",
   clearedOffline: "Cleared from this phone",
   clearFailed: "Couldn’t clear everything. Try again.",
@@ -57,7 +56,6 @@ const fr: SettingsMessages = {
   clearMessage:
     "Vos ponts suivis, vos alertes, leur historique et vos directs seront supprimés de ce téléphone, et son inscription, de notre serveur. Cette action est irréversible.",
   clearConfirm: "Effacer",
-  cancel: "Annuler",
   cleared: "Vos données sont effacées",
   clearedOffline: "Données effacées de ce téléphone",
   clearFailed: "Impossible de tout effacer. Réessayez.",
@@ -86,7 +84,6 @@ const es: SettingsMessages = {
   clearMessage:
     "Se eliminarán de este teléfono tus puentes seguidos, tus alertas, su historial y tus vistas en vivo, y de nuestro servidor, el registro del teléfono. No se puede deshacer.",
   clearConfirm: "Borrar",
-  cancel: "Cancelar",
   cleared: "Tus datos se han borrado",
   clearedOffline: "Datos borrados de este teléfono",
   clearFailed: "No se pudo borrar todo. Inténtalo de nuevo.",

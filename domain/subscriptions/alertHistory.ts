@@ -1,10 +1,7 @@
-import { tz } from "@date-fns/tz";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-
-import { ALERT_SCREEN_MESSAGES } from "../messages/alertScreenMessages";
+import { formatRelativeDay } from "../display/dayText";
 import type { BridgeAlert } from "../schemas/alert";
 import { DAY_MS } from "../time/durations";
-import { formatTime, type TimeFormat } from "../time/timeFormats";
+import type { TimeFormat } from "../time/timeFormats";
 
 const HISTORY_MAX_AGE_MS = 7 * DAY_MS;
 
@@ -28,23 +25,6 @@ export function mergeAlerts(
     .sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt));
 }
 
-function formatDayTitle(
-  timeMs: number,
-  nowMs: number,
-  timeFormat: TimeFormat,
-): string {
-  const { today, yesterday, dayPattern } =
-    ALERT_SCREEN_MESSAGES[timeFormat.locale];
-  const { timeZone } = timeFormat;
-  const dayCount = differenceInCalendarDays(nowMs, timeMs, {
-    in: timeZone === undefined ? undefined : tz(timeZone),
-  });
-  if (dayCount <= 0) return today;
-  if (dayCount === 1) return yesterday;
-  const date = formatTime(timeMs, dayPattern, timeFormat);
-  return date.charAt(0).toUpperCase() + date.slice(1);
-}
-
 /** Groups the last 7 days of `alerts`, which are newest first, by calendar day. */
 export function groupAlertsByDay(
   alerts: BridgeAlert[],
@@ -54,7 +34,7 @@ export function groupAlertsByDay(
   const days: AlertDay[] = [];
   for (const alert of alerts.filter((entry) => isInHistory(entry, nowMs))) {
     const occurredAtMs = Date.parse(alert.occurredAt);
-    const title = formatDayTitle(occurredAtMs, nowMs, timeFormat);
+    const title = formatRelativeDay(occurredAtMs, nowMs, timeFormat);
     const lastDay = days.at(-1);
     if (lastDay?.title === title) lastDay.alerts.push(alert);
     else days.push({ title, alerts: [alert] });

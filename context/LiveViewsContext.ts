@@ -1,0 +1,121 @@
+import type { ActivityContent } from "@bascule/domain/activity/activityContent";
+import { MAX_ACTIVITY_COUNT } from "@bascule/domain/activity/activityLimits";
+import { instantSchema } from "@bascule/domain/schemas/common";
+import { formatInstant } from "@bascule/domain/time/instants";
+import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
+
+import type { PushGateway } from "@/services/push/pushGateway";
+
+import { loadPersistedStore } from "./persistedStore";
+import { createStoreContext } from "./storeContext";
+
+/** A running activity. The system lists only ids, so the app stores the rest. */
+const liveViewSchema = z.object({
+  activityId: z.string(),
+  bridgeId: z.string(),
+  startedAt: instantSchema,
+  pushToken: z.string().nullable(),
+});
+export type LiveView = z.infer<typeof liveViewSchema>;
+
+type StartResult = "started" | "limit_reached" | "disabled";
+
+type LiveViewsState = {
+  liveViews: LiveView[];
+  start: (content: ActivityContent, nowMs: number) => Promise<StartResult>;
+  end: (activityId: string) => Promise<void>;
+  endAll: () => Promise<void>;
+  /** Forgets the activities that the system has removed, and ends unknown ones. */
+  reconcile: () => Promise<void>;
+  setToken: (activityId: string, pushToken: string) => void;
+};
+
+/** Returns a function that runs each operation after the previous has settled. */
+function createOperationQueue() {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+  return <Result>(operation: () => Promise<Result>): Promise<Result> => {
+    const result = lastOperation.then(operation, operation);
+    lastOperation = result;
+    return result;
+  };
+}
+
+function createLiveViewsState(
+  gateway: PushGateway,
+  set: StoreApi<LiveViewsState>["setState"],
+  get: StoreApi<LiveViewsState>["getState"],
+): LiveViewsState {
+  // Otherwise `reconcile` could end an activity that `start` has yet to store.
+  const enqueue = createOperationQueue();
+
+  function keepLiveViews(isKept: (liveView: LiveView) => boolean) {
+    const { liveViews } = get();
+    if (!liveViews.every(isKept)) set({ liveViews: liveViews.filter(isKept) });
+  }
+
+  async function reconcile() {
+    const runningIds = await gateway.listActivityIds();
+    keepLiveViews(({ activityId }) => runningIds.includes(activityId));
+    const storedIds = get().liveViews.map(({ activityId }) => activityId);
+    const unknownIds = runningIds.filter((id) => !storedIds.includes(id));
+    await Promise.all(unknownIds.map((id) => gateway.endActivity(id)));
+  }
+
+  async function start(
+    content: ActivityContent,
+    nowMs: number,
+  ): Promise<StartResult> {
+    await reconcile();
+    const { bridgeId } = content;
+    const { liveViews } = get();
+    if (liveViews.some((view) => view.bridgeId === bridgeId)) return "started";
+    if (liveViews.length >= MAX_ACTIVITY_COUNT) return "limit_reached";
+    const activityId = await gateway.startActivity(content);
+    if (activityId === null) return "disabled";
+    const startedAt = formatInstant(nowMs);
+    const liveView = { activityId, bridgeId, startedAt, pushToken: null };
+    set({ liveViews: [...get().liveViews, liveView] });
+    return "started";
+  }
+
+  return {
+    liveViews: [],
+    start: (content, nowMs) => enqueue(() => start(content, nowMs)),
+    end: (activityId) =>
+      enqueue(async () => {
+        await gateway.endActivity(activityId);
+        keepLiveViews((view) => view.activityId !== activityId);
+      }),
+    endAll: () =>
+      enqueue(() => {
+        set({ liveViews: [] });
+        return reconcile();
+      }),
+    reconcile: () => enqueue(reconcile),
+    setToken(activityId, pushToken) {
+      const isOutdated = (view: LiveView) =>
+        view.activityId === activityId && view.pushToken !== pushToken;
+      const { liveViews } = get();
+      if (!liveViews.some(isOutdated)) return;
+      set({
+        liveViews: liveViews.map((view) =>
+          isOutdated(view) ? { ...view, pushToken } : view,
+        ),
+      });
+    },
+  };
+}
+
+export const {
+  StoreProvider: LiveViewsProvider,
+  useStoreSelector: useLiveViews,
+} = createStoreContext("live views", (dependencies) =>
+  loadPersistedStore<LiveViewsState>(dependencies, {
+    key: "liveViews",
+    version: 1,
+    schema: z.object({ liveViews: z.array(liveViewSchema) }),
+    createState: (set, get) =>
+      createLiveViewsState(dependencies.services.pushGateway, set, get),
+  }),
+);

@@ -1,0 +1,50 @@
+import { MINUTE_MS, SECOND_MS } from "@bascule/domain/time/durations";
+
+const INITIAL_RETRY_DELAY_MS = 2 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
+
+export type SyncScheduler = {
+  /** Runs now, or once more after the run in progress. */
+  request(): void;
+  /** Cancels the retry and the requested run. A later `request` resumes. */
+  stop(): void;
+};
+
+/** Runs `sync` one call at a time, and retries while it resolves to false. */
+export function createSyncScheduler(
+  sync: () => Promise<boolean>,
+): SyncScheduler {
+  let isRunning = false;
+  let isRequested = false;
+  let isStopped = false;
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function run(): Promise<void> {
+    isRunning = true;
+    isRequested = false;
+    const isComplete = await sync();
+    isRunning = false;
+    if (isComplete) retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    if (isStopped) return;
+    if (isRequested) return run();
+    if (isComplete) return;
+    retryTimer = setTimeout(request, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  function request(): void {
+    clearTimeout(retryTimer);
+    isStopped = false;
+    isRequested = true;
+    if (!isRunning) void run();
+  }
+
+  return {
+    request,
+    stop() {
+      clearTimeout(retryTimer);
+      isStopped = true;
+    },
+  };
+}
