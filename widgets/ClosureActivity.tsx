@@ -147,7 +147,7 @@ export function ClosureActivity(
         );
       case "value":
         return <Text modifiers={getBoldStyle(0.8)}>{headline.text}</Text>;
-      case "phrase":
+      case "imminent":
         return <Text modifiers={getBoldStyle(0.65)}>{headline.text}</Text>;
       case "notice":
         return renderNotice(headline.text, Math.min(size / 2, 14));

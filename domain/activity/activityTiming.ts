@@ -30,7 +30,10 @@ export const activityTimingSchema = z.object({
       kind: z.enum(["countdown", "elapsed", "clock"]),
       timeMs: z.number(),
     }),
-    z.object({ kind: z.enum(["value", "phrase", "notice"]), text: z.string() }),
+    z.object({
+      kind: z.enum(["value", "imminent", "notice"]),
+      text: z.string(),
+    }),
   ]),
   /** The text of the compact Dynamic Island. Null shows the countdown. */
   compactText: z.string().nullable(),
@@ -163,7 +166,7 @@ function buildMaintenanceTiming(
     caption: messages.maintenanceUntil,
     headline: isSameCalendarDay(endsAtMs, nowMs, timeFormat)
       ? { kind: "clock", timeMs: endsAtMs }
-      : { kind: "phrase", text: formatMonthDay(endsAtMs, timeFormat) },
+      : { kind: "value", text: formatMonthDay(endsAtMs, timeFormat) },
   };
 }
 
@@ -205,7 +208,7 @@ function buildClosedTiming(
     case "any_minute":
       return {
         caption: messages.reopens,
-        headline: { kind: "phrase", text: messages.anyMinute },
+        headline: { kind: "imminent", text: messages.anyMinute },
         compactText: messages.compactAnyMinute,
         progress: { kind: "full" },
         footnote:

@@ -18,6 +18,8 @@ const en = {
   compactSoon: "Soon",
   compactAnyMinute: "Any min",
   compactUnknown: "No data",
+  closesAround: (time: string) => `Closes around ${time}`,
+  reopensAround: (time: string) => `Reopens around ${time}`,
   channelName: "Live views",
   stop: "Stop following",
 };
@@ -42,6 +44,8 @@ const fr: ActivityMessages = {
   compactSoon: "Bientôt",
   compactAnyMinute: "Sous peu",
   compactUnknown: "Inconnu",
+  closesAround: (time) => `Ferme vers ${time}`,
+  reopensAround: (time) => `Rouvre vers ${time}`,
   channelName: "Suivis en direct",
   stop: "Arrêter le suivi",
 };
@@ -64,6 +68,8 @@ const es: ActivityMessages = {
   compactSoon: "Pronto",
   compactAnyMinute: "En breve",
   compactUnknown: "Sin datos",
+  closesAround: (time) => `Cierre: ~${time}`,
+  reopensAround: (time) => `Reapertura: ~${time}`,
   channelName: "Seguimientos en vivo",
   stop: "Dejar de seguir",
 };
