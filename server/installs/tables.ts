@@ -57,11 +57,11 @@ type LiveActivitiesTable = {
   activityId: string;
   pushToken: string;
   startedAt: Date;
+  /** Null until the first push to `pushToken`. */
   sentContent: ActivityContent | null;
-  /** Null until the first push, and after the token or the locale changed. */
-  sentAt: Date | null;
   /** The last APNs `timestamp`, in Unix seconds. */
   timestampSec: Generated<number>;
+  /** Set from the start of a push until its final result is recorded. */
   retryAt: Date | null;
   failureCount: Generated<number>;
 };

@@ -50,7 +50,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       push_token text not null,
       started_at timestamptz not null,
       sent_content jsonb,
-      sent_at timestamptz,
       timestamp_sec double precision not null default 0,
       retry_at timestamptz,
       failure_count integer not null default 0,
