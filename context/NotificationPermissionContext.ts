@@ -15,6 +15,7 @@ type NotificationPermissionState = {
 export const {
   StoreProvider: NotificationPermissionProvider,
   useStoreSelector: useNotificationPermission,
+  useStoreApi: useNotificationPermissionStore,
 } = createStoreContext("notification permission", async ({ services }) => {
   const { getPermission, requestPermission } = services.pushGateway;
   // This store is above every screen, so a failed read must not block the launch.

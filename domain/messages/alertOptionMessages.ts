@@ -8,7 +8,6 @@ const en = {
   days: "Days",
   hours: "Hours",
   everyDay: "Every day",
-  allDay: "All day",
   endsNextDay: "Ends the next day",
   rangeStart: (position: number) => `Start of period ${position}`,
   rangeEnd: (position: number) => `End of period ${position}`,
@@ -17,7 +16,7 @@ const en = {
   to: "to",
   scheduleNote:
     "In Eastern Time, like the bridges. After a “closed” alert, you always hear when it reopens.",
-  removeAlerts: "Remove these alerts",
+  subtitle: "Alerts when it closes and when it reopens",
   done: "Done",
 };
 
@@ -31,7 +30,6 @@ const fr: AlertOptionMessages = {
   days: "Jours",
   hours: "Heures",
   everyDay: "Tous les jours",
-  allDay: "Toute la journée",
   endsNextDay: "Se termine le lendemain",
   rangeStart: (position) => `Début de la plage ${position}`,
   rangeEnd: (position) => `Fin de la plage ${position}`,
@@ -40,7 +38,7 @@ const fr: AlertOptionMessages = {
   to: "à",
   scheduleNote:
     "À l’heure de l’Est, comme les ponts. Une alerte de fermeture est toujours suivie de celle de la réouverture.",
-  removeAlerts: "Supprimer ces alertes",
+  subtitle: "Alertes à la fermeture et à la réouverture",
   done: "Terminé",
 };
 
@@ -52,7 +50,6 @@ const es: AlertOptionMessages = {
   days: "Días",
   hours: "Horas",
   everyDay: "Todos los días",
-  allDay: "Todo el día",
   endsNextDay: "Termina al día siguiente",
   rangeStart: (position) => `Inicio de la franja ${position}`,
   rangeEnd: (position) => `Fin de la franja ${position}`,
@@ -61,7 +58,7 @@ const es: AlertOptionMessages = {
   to: "a",
   scheduleNote:
     "En hora del Este, como los puentes. Tras una alerta de cierre, siempre recibirás la de reapertura.",
-  removeAlerts: "Eliminar estas alertas",
+  subtitle: "Alertas cuando cierra y cuando reabre",
   done: "Listo",
 };
 

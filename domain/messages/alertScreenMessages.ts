@@ -8,7 +8,7 @@ const en = {
   changeQueued: "Saved. It takes effect when you’re back online.",
 
   subscriptionsTitle: "Notify me",
-  subscriptionSwitch: (bridgeName: string) => `Alerts for ${bridgeName}`,
+  alertsFor: (bridgeName: string) => `Alerts for ${bridgeName}`,
   optionsHint: "Opens the alert options",
   closesAndReopens: "Closes, reopens",
   withEarlyWarning: "With early warning",
@@ -24,7 +24,7 @@ const en = {
   emptyMessage: "Tap Notify on a bridge to get alerts.",
   browseBridges: "See the bridges",
   historyTitle: "Last 7 days",
-  historyEmpty: "Nothing so far. Your alerts stay here for 7 days.",
+  historyEmpty: "Your alerts stay here for 7 days.",
 
   permissionTitle: "Notifications are off",
   permissionMessage:
@@ -48,7 +48,7 @@ const fr: AlertScreenMessages = {
   changeQueued: "Enregistré. S’appliquera au retour de la connexion.",
 
   subscriptionsTitle: "M’avertir",
-  subscriptionSwitch: (bridgeName) => `Alertes pour ${bridgeName}`,
+  alertsFor: (bridgeName) => `Alertes pour ${bridgeName}`,
   optionsHint: "Ouvre les options d’alerte",
   closesAndReopens: "Fermeture, réouverture",
   withEarlyWarning: "Avec préavis",
@@ -65,7 +65,7 @@ const fr: AlertScreenMessages = {
     "Touchez «\u00A0M’avertir\u00A0» sur un pont pour recevoir des alertes.",
   browseBridges: "Voir les ponts",
   historyTitle: "7 derniers jours",
-  historyEmpty: "Rien pour l’instant. Vos alertes restent ici 7 jours.",
+  historyEmpty: "Vos alertes restent ici 7 jours.",
 
   permissionTitle: "Notifications désactivées",
   permissionMessage:
@@ -87,7 +87,7 @@ const es: AlertScreenMessages = {
   changeQueued: "Guardado. Se aplicará cuando vuelva la conexión.",
 
   subscriptionsTitle: "Avisarme",
-  subscriptionSwitch: (bridgeName) => `Alertas de ${bridgeName}`,
+  alertsFor: (bridgeName) => `Alertas de ${bridgeName}`,
   optionsHint: "Abre las opciones de alerta",
   closesAndReopens: "Cierre, reapertura",
   withEarlyWarning: "Con aviso previo",
@@ -103,7 +103,7 @@ const es: AlertScreenMessages = {
   emptyMessage: "Toca «Avisarme» en un puente para recibir alertas.",
   browseBridges: "Ver los puentes",
   historyTitle: "Últimos 7 días",
-  historyEmpty: "Nada por ahora. Tus alertas se guardan aquí 7 días.",
+  historyEmpty: "Tus alertas se guardan aquí 7 días.",
 
   permissionTitle: "Notificaciones desactivadas",
   permissionMessage:

@@ -20,3 +20,7 @@ export const DEFAULT_SUBSCRIPTION_OPTIONS: SubscriptionOptions = {
   includesClosingSoon: false,
   schedule: null,
 };
+
+export function hasCustomOptions({ options }: Subscription): boolean {
+  return options.includesClosingSoon || options.schedule !== null;
+}
