@@ -53,5 +53,6 @@ export function parseStatusText(
   if (words === "available raising soon") {
     return { ...UNKNOWN_STATUS, status: "closing_soon" };
   }
-  return words === "available" ? { ...UNKNOWN_STATUS, status: "open" } : null;
+  const isOpen = text.trim().toLowerCase() === "available";
+  return isOpen ? { ...UNKNOWN_STATUS, status: "open" } : null;
 }
