@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { STATUS_SYMBOL_NAMES } from "../display/palette";
 import { bridgeStatusSchema } from "../schemas/bridge";
 import { coordinatesSchema, localeSchema } from "../schemas/common";
 
@@ -144,7 +145,7 @@ export const displayStatusSchema = z.object({
   /** The deep links of a widget that shows no single bridge. */
   urls: z.object({ home: z.string(), nearest: z.string() }),
   /** SF Symbol names. */
-  symbolNames: z.record(bridgeStatusSchema, z.string()),
+  symbolNames: z.record(bridgeStatusSchema, z.enum(STATUS_SYMBOL_NAMES)),
   palettes: z.object({
     light: displayPaletteSchema,
     dark: displayPaletteSchema,

@@ -2,7 +2,7 @@ import { sortByDistance } from "../geography/distance";
 import type { BridgeStatus } from "../schemas/bridge";
 import type { TimeFormat } from "../time/timeFormats";
 import { selectForm } from "./displayForms";
-import type { DisplaySettings } from "./displaySettings";
+import type { SharedSettings } from "./sharedSettings";
 import type {
   DisplayBridge,
   DisplayStatus,
@@ -26,7 +26,7 @@ export type WidgetRow = {
   url: string;
   status: BridgeStatus;
   symbolStatus: BridgeStatus;
-  symbolName: string;
+  symbolName: DisplayStatus["symbolNames"][BridgeStatus];
   isStale: boolean;
   statusLabel: string;
   qualifier?: string;
@@ -58,7 +58,7 @@ export type WidgetContent = {
 export type WidgetSource = {
   document: DisplayStatus;
   settings: Pick<
-    DisplaySettings,
+    SharedSettings,
     "followedBridgeIds" | "lastLocation" | "uses24HourClock"
   >;
   /** An IANA time zone. Omitted on the phone, which uses its own. */

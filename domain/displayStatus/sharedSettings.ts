@@ -1,9 +1,10 @@
 import { z } from "zod";
 
 import { coordinatesSchema, localeSchema } from "../schemas/common";
+import { preferencesSchema } from "../schemas/preferences";
 
 /** The app state that widgets and car displays read while the app is not running. */
-export const displaySettingsSchema = z.object({
+export const sharedSettingsSchema = z.object({
   apiUrl: z.string(),
   installId: z.string(),
   locale: localeSchema,
@@ -11,8 +12,8 @@ export const displaySettingsSchema = z.object({
   /** Server time minus device time. Every time in the document is server time. */
   clockOffsetMs: z.int(),
   followedBridgeIds: z.array(z.string()),
-  units: z.enum(["km", "mi"]),
-  navApp: z.enum(["apple", "google", "waze", "ask"]),
+  units: preferencesSchema.shape.units,
+  navApp: preferencesSchema.shape.navApp,
   lastLocation: coordinatesSchema.nullable(),
 });
-export type DisplaySettings = z.infer<typeof displaySettingsSchema>;
+export type SharedSettings = z.infer<typeof sharedSettingsSchema>;

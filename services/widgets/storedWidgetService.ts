@@ -1,0 +1,64 @@
+import type { DisplayStatus } from "@bascule/domain/displayStatus/displayStatusSchema";
+
+import type { DisplayStore } from "./displayStore";
+import type { PublishedSettings, WidgetService } from "./widgetService";
+
+/** The operating system's side of the widgets. */
+export type WidgetHost = Pick<WidgetService, "hasWidgets"> & {
+  /** Redraws the widgets from the store and updates their registration. */
+  updateWidgets(): Promise<void>;
+};
+
+/** A widget may have fetched a newer document than the app's cached snapshot. */
+function shouldReplaceDocument(
+  stored: DisplayStatus | null,
+  document: DisplayStatus,
+): boolean {
+  return (
+    stored?.locale !== document.locale ||
+    stored.updatedAtMs <= document.updatedAtMs
+  );
+}
+
+export function createStoredWidgetService(
+  apiUrl: string,
+  store: DisplayStore,
+  host: WidgetHost,
+): WidgetService {
+  let lastWrite: Promise<unknown> = Promise.resolve();
+
+  /** Writes run in call order, so an earlier `publish` cannot undo `clear`. */
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    const result = lastWrite.then(write);
+    lastWrite = result.catch(() => undefined);
+    return result;
+  }
+
+  async function writeState(
+    settings: PublishedSettings,
+    document: DisplayStatus,
+  ): Promise<void> {
+    const lastLocation =
+      settings.lastLocation === undefined
+        ? ((await store.settings.read())?.lastLocation ?? null)
+        : settings.lastLocation;
+    await store.settings.write({ ...settings, apiUrl, lastLocation });
+    if (shouldReplaceDocument(await store.document.read(), document)) {
+      await store.document.write(document);
+    }
+  }
+
+  return {
+    hasWidgets: host.hasWidgets,
+    async publish(settings, document) {
+      await enqueueWrite(() => writeState(settings, document));
+      await host.updateWidgets();
+    },
+    clear: () =>
+      enqueueWrite(async () => {
+        await store.settings.remove();
+        await store.document.remove();
+        await store.registrationRecord.remove();
+      }),
+  };
+}
