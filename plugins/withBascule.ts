@@ -2,6 +2,7 @@ import type { ConfigPlugin } from "expo/config-plugins";
 
 import type { BuildSettings } from "./buildSettings";
 import { withNearestButton } from "./nearestButton/withNearestButton";
+import { withWidgets } from "./widgets/withWidgets";
 import { withNavigationApps } from "./withNavigationApps";
 import { withPrivacyManifests } from "./withPrivacyManifests";
 
@@ -9,8 +10,9 @@ import { withPrivacyManifests } from "./withPrivacyManifests";
  * Every local config plugin. Mods run in reverse order, so this must be applied
  * before expo-widgets' plugin, whose extension target it edits.
  */
-export const withBascule: ConfigPlugin<BuildSettings> = (config) => {
+export const withBascule: ConfigPlugin<BuildSettings> = (config, settings) => {
   config = withNavigationApps(config);
   config = withPrivacyManifests(config);
+  config = withWidgets(config, settings);
   return withNearestButton(config);
 };

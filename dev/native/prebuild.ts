@@ -4,7 +4,7 @@ import os from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
-import { XcodeProject, PBXNativeTarget } from "@bacons/xcode";
+import { PBXFileReference, PBXNativeTarget, XcodeProject } from "@bacons/xcode";
 import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
 
@@ -75,7 +75,9 @@ function readIosTarget(directory: string, name: string): IosTargetSummary {
     target.props.buildPhases
       .filter((phase) => phase.isa === isa)
       .flatMap((phase) => phase.props.files)
-      .flatMap(({ props }) => props.fileRef?.getRealPath() ?? [])
+      .map(({ props }) => props.fileRef)
+      .filter((reference) => PBXFileReference.is(reference))
+      .map((reference) => reference.getRealPath())
       .map((filePath) => path.relative(directory, filePath));
   const readPlist = (fileName: string) =>
     plist.parse(

@@ -110,10 +110,9 @@ function buildEntry(
 
 export function buildOngoingNotification(
   content: ActivityContent,
-  uses24HourClock: boolean,
+  timeFormat: TimeFormat,
 ): OngoingNotification {
   const { current, locale, staleAtMs } = content;
-  const timeFormat = { locale, uses24HourClock };
   const entry = buildEntry(content, current, timeFormat);
   const entries = [entry];
   // Android's timer continues below zero, so it is removed when it runs out.

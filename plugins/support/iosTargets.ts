@@ -87,21 +87,42 @@ function addResource(
   }
 }
 
+function addSwiftFile(
+  { directory, getGroupPath, ...location }: TargetContext,
+  fileName: string,
+  contents: string,
+): void {
+  fs.writeFileSync(path.join(directory, fileName), contents);
+  IOSConfig.XcodeUtils.addBuildSourceFileToGroup({
+    ...location,
+    filepath: getGroupPath(fileName),
+  });
+}
+
 /** Compiles the Swift files at the absolute `sourcePaths` into `target`. */
 export const withSwiftFiles: ConfigPlugin<{
   target: IosTarget;
   sourcePaths: string[];
 }> = (config, { target, sourcePaths }) =>
-  withTarget(config, target, ({ directory, getGroupPath, ...location }) => {
+  withTarget(config, target, (context) => {
     for (const sourcePath of sourcePaths) {
-      const fileName = path.basename(sourcePath);
-      fs.copyFileSync(sourcePath, path.join(directory, fileName));
-      IOSConfig.XcodeUtils.addBuildSourceFileToGroup({
-        ...location,
-        filepath: getGroupPath(fileName),
-      });
+      addSwiftFile(
+        context,
+        path.basename(sourcePath),
+        fs.readFileSync(sourcePath, "utf8"),
+      );
     }
   });
+
+/** Compiles the generated Swift source `contents` into `target`. */
+export const withGeneratedSwiftFile: ConfigPlugin<{
+  target: IosTarget;
+  fileName: string;
+  contents: string;
+}> = (config, { target, fileName, contents }) =>
+  withTarget(config, target, (context) =>
+    addSwiftFile(context, fileName, contents),
+  );
 
 /** Adds a generated file to the bundle of `target`. `fileType` is Xcode's name for its type. */
 export const withIosResource: ConfigPlugin<{

@@ -15,10 +15,10 @@ import { getOngoingNotificationModule } from "@/modules/ongoingNotification";
 export function buildDeviceNotification(
   content: ActivityContent,
 ): OngoingNotification {
-  return buildOngoingNotification(
-    content,
-    getCalendars()[0].uses24hourClock ?? false,
-  );
+  return buildOngoingNotification(content, {
+    locale: content.locale,
+    uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+  });
 }
 
 /**
