@@ -8,12 +8,13 @@ export const DEV_DIRECTORY = __dirname;
 /** Runs the Expo CLI without contacting Expo's services. */
 export function runExpo(
   commandArguments: string[],
-  options: Options,
+  options: Omit<Options, "env"> & { env: Record<string, string> },
 ): ExecaChildProcess {
   return execa("expo", commandArguments, {
     preferLocal: true,
     ...options,
     env: {
+      ...process.env,
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_UNSTABLE_HEADLESS: "1",
