@@ -33,3 +33,6 @@ export const MAP_COLORS: Record<Appearance, typeof LIGHT_COLORS> = {
     vessel: "#D5DFE0",
   },
 };
+
+/** Lifts markers and controls off the map. */
+export const MAP_SHADOW = "0 1px 4px rgba(0, 0, 0, 0.25)";

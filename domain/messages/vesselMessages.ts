@@ -34,7 +34,6 @@ const en = {
   noRecentPosition: "no recent position",
   outOfCoverage:
     "No recent position. This ship may have left the area we cover.",
-  closingBridge: (bridgeName: string) => `Causing the lift at ${bridgeName}`,
 };
 
 const fr: typeof en = {
@@ -67,7 +66,6 @@ const fr: typeof en = {
   noRecentPosition: "aucune position récente",
   outOfCoverage:
     "Aucune position récente. Ce navire a peut-être quitté la zone couverte.",
-  closingBridge: (bridgeName) => `Cause la levée\u00A0: ${bridgeName}`,
 };
 
 const es: typeof en = {
@@ -100,7 +98,6 @@ const es: typeof en = {
   noRecentPosition: "sin posición reciente",
   outOfCoverage:
     "Sin posición reciente. Puede que este barco haya salido de la zona cubierta.",
-  closingBridge: (bridgeName) => `Causa el cierre de ${bridgeName}`,
 };
 
 export const VESSEL_MESSAGES: Localized<typeof en> = { en, fr, es };

@@ -1,0 +1,67 @@
+import { COMMON_MESSAGES } from "@bascule/domain/messages/commonMessages";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { BackHandler, ScrollView, StyleSheet, View } from "react-native";
+
+import { ConnectedBridgeRow } from "@/app/shared/ConnectedBridgeRow";
+import { RoundButton } from "@/components/RoundButton";
+import { Section } from "@/components/Section";
+import { MAP_SHADOW } from "@/constants/mapColors";
+import { RADII, SPACING } from "@/constants/theme";
+import { useMessages } from "@/hooks/useMessages";
+import { useTheme } from "@/hooks/useTheme";
+
+type BridgeCalloutProps = {
+  /** Several when their pins cannot be separated. */
+  bridgeIds: readonly string[];
+  onClose: () => void;
+};
+
+/** The status of the pressed pin. Each row leads to Bridge detail. */
+export function BridgeCallout({ bridgeIds, onClose }: BridgeCalloutProps) {
+  const backgroundColor = useTheme().background;
+  const { close } = useMessages(COMMON_MESSAGES);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        "hardwareBackPress",
+        () => {
+          onClose();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <View style={styles.callout}>
+      <RoundButton
+        icon="close"
+        label={close}
+        style={styles.close}
+        onPress={onClose}
+      />
+      <View
+        testID="bridge-callout"
+        aria-live="polite"
+        style={[styles.card, { backgroundColor }]}
+      >
+        <ScrollView alwaysBounceVertical={false}>
+          <Section>
+            {bridgeIds.map((bridgeId) => (
+              <ConnectedBridgeRow key={bridgeId} bridgeId={bridgeId} />
+            ))}
+          </Section>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { flexShrink: 1, gap: SPACING.sm, pointerEvents: "box-none" },
+  close: { alignSelf: "flex-end", boxShadow: MAP_SHADOW },
+  card: { flexShrink: 1, borderRadius: RADII.card, boxShadow: MAP_SHADOW },
+});
