@@ -42,6 +42,12 @@ type TextMetrics = {
 
 export const TEXT_VARIANTS = {
   headline: { fontSize: 56, lineHeight: 60, weight: "bold", maxScale: 1.25 },
+  headlinePhrase: {
+    fontSize: 40,
+    lineHeight: 48,
+    weight: "bold",
+    maxScale: 1.2,
+  },
   tabTitle: { fontSize: 28, lineHeight: 34, weight: "bold", maxScale: 1.4 },
   estimate: { fontSize: 24, lineHeight: 28, weight: "bold", maxScale: 1.5 },
   title: { fontSize: 18, lineHeight: 23, weight: "semibold", maxScale: 1.6 },

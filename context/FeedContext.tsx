@@ -1,4 +1,5 @@
 import type { Bridge } from "@bascule/domain/schemas/bridge";
+import type { BridgeReference } from "@bascule/domain/schemas/referenceData";
 import {
   createContext,
   useContext,
@@ -25,7 +26,7 @@ function FeedRunner({ children }: { children: ReactNode }) {
   const store = useFeedStore();
   const installId = useInstall((state) => state.installId);
   const connector = useMemo(
-    () => createFeedConnector(store, services, () => installId),
+    () => createFeedConnector(store, services, installId),
     [store, services, installId],
   );
   useEffect(
@@ -54,6 +55,14 @@ export function useNowMs(): number {
 
 export function useBridge(bridgeId: string): Bridge | undefined {
   return useFeed((state) => state.bridgesById[bridgeId]);
+}
+
+export function useBridgeReference(
+  bridgeId: string,
+): BridgeReference | undefined {
+  return useFeed((state) =>
+    state.referenceData.bridges.find(({ id }) => id === bridgeId),
+  );
 }
 
 /** Returns the function that reconnects and requests a new snapshot. */

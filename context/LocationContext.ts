@@ -10,7 +10,7 @@ import { createStoreContext } from "./storeContext";
 
 type LocationReading = {
   permission: LocationPermission;
-  /** Held in memory only: it is never stored or sent. */
+  /** Neither this value nor anything derived from it leaves the device. */
   position: Coordinates | null;
 };
 

@@ -14,7 +14,6 @@ type PreferencesState = Preferences & {
   setLanguage: (language: LanguagePreference) => void;
   setNavApp: (navApp: NavAppPreference) => void;
   setUnits: (units: Units) => void;
-  reset: () => void;
 };
 
 export const {
@@ -30,7 +29,6 @@ export const {
       setLanguage: (language) => set({ language }),
       setNavApp: (navApp) => set({ navApp }),
       setUnits: (units) => set({ units }),
-      reset: () => set(DEFAULT_PREFERENCES),
     }),
   }),
 );

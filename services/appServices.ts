@@ -1,13 +1,15 @@
 import type { Clock } from "@bascule/domain/time/instants";
+import type { ComponentType } from "react";
 
 import type { DisplaySettings } from "./displaySettings/displaySettings";
 import type { FeedSource } from "./feed/feedSource";
 import type { LocationService } from "./location/locationService";
-import type { MapCanvasComponent } from "./map/mapCanvas";
+import type { MapCanvas } from "./map/mapCanvas";
 import type { NavigationApps } from "./navigationApps/navigationApps";
 import type { NearestRequests } from "./nearestRequests/nearestRequests";
 import type { Observable } from "./observable";
 import type { PushGateway } from "./push/pushGateway";
+import type { TimePickerProps } from "./timePicker/timePicker";
 import type { WidgetService } from "./widgets/widgetService";
 
 export type KeyValueStorage = {
@@ -18,6 +20,7 @@ export type KeyValueStorage = {
 
 /** Everything that the app needs from the phone and the server. */
 export type AppServices = {
+  apiUrl: string;
   appVersion: string;
   /** The device's clock. Ages and countdowns use `useNowMs` instead. */
   clock: Clock;
@@ -35,6 +38,7 @@ export type AppServices = {
   pushGateway: PushGateway;
   nearestRequests: NearestRequests;
   navigationApps: NavigationApps;
-  MapCanvas: MapCanvasComponent;
+  MapCanvas: MapCanvas;
+  TimePicker: ComponentType<TimePickerProps>;
   widgets: WidgetService;
 };

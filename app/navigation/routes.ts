@@ -1,3 +1,4 @@
+import type { GuideId } from "@bascule/domain/messages/guideMessages";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -14,6 +15,8 @@ export type StackParamList = {
   BridgeDetail: { bridgeId: string };
   /** Shows nothing: it resolves the nearest bridge and replaces itself. */
   Nearest: undefined;
+  About: undefined;
+  Guide: { guideId: GuideId };
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> =

@@ -1,4 +1,5 @@
 import {
+  ActivityIndicator,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -23,6 +24,8 @@ export type RoundButtonProps = Omit<PressableProps, "style" | "children"> & {
   variant?: "outlined" | "filled" | "plain";
   /** The icon colour. Default: the primary text colour. */
   color?: string;
+  /** Shows a spinner and ignores presses. Default: false. */
+  isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -31,6 +34,7 @@ export function RoundButton({
   label,
   variant = "outlined",
   color,
+  isLoading = false,
   style,
   ...pressableProps
 }: RoundButtonProps) {
@@ -48,6 +52,8 @@ export function RoundButton({
     <Pressable
       role="button"
       aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
       style={({ pressed }) => [
         styles.button,
         variantStyle,
@@ -56,7 +62,11 @@ export function RoundButton({
       ]}
       {...pressableProps}
     >
-      <Icon name={icon} size={variant === "plain" ? 24 : 20} color={color} />
+      {isLoading ? (
+        <ActivityIndicator color={theme.textSecondary} />
+      ) : (
+        <Icon name={icon} size={variant === "plain" ? 24 : 20} color={color} />
+      )}
     </Pressable>
   );
 }

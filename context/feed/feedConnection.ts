@@ -35,7 +35,7 @@ export type FeedConnector = {
 export function createFeedConnector(
   store: StoreApi<FeedState>,
   { feedSource, isOnline }: Pick<AppServices, "feedSource" | "isOnline">,
-  getInstallId: () => string,
+  installId: string,
 ): FeedConnector {
   const feed = store.getState();
   let closeSocket: (() => void) | null = null;
@@ -85,7 +85,7 @@ export function createFeedConnector(
     let heartbeatCount = 0;
     const snapshotRequest = loadSnapshot();
     restartTimer(handleFailure, REQUEST_TIMEOUT_MS);
-    closeSocket = feedSource.connect(getInstallId(), {
+    closeSocket = feedSource.connect(installId, {
       onEvent(event) {
         restartTimer(handleFailure, SILENCE_TIMEOUT_MS);
         if (event.type === "bridge.updated") {

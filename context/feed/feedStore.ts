@@ -30,6 +30,8 @@ export type FeedConnection =
 export type FeedState = FeedData &
   ServerClock & {
     connection: FeedConnection;
+    /** True while "connecting", but only until the next clock tick. */
+    isAwaitingFirstResponse: boolean;
     /** False when the server has no AIS source, or none is delivering. */
     hasVesselPositions: boolean;
     /** False until the closure history has arrived or was read from the cache. */
@@ -83,6 +85,7 @@ function reduceEvent(
         ),
         hasVesselPositions: event.hasVesselPositions,
         connection: "live",
+        isAwaitingFirstResponse: false,
       };
   }
 }
@@ -107,13 +110,22 @@ function createFeedStore(
       : EMPTY_FEED_DATA),
     ...advanceClock(cache ?? { nowMs: 0, clockOffsetMs: 0 }, clock()),
     connection: "connecting",
+    isAwaitingFirstResponse: true,
     hasVesselPositions: true,
     hasSnapshot: cache !== null,
     getNowMs: () => advanceClock(get(), clock()).nowMs,
-    tickClock: () => set((state) => advanceClock(state, clock())),
+    tickClock: () =>
+      set((state) => ({
+        ...advanceClock(state, clock()),
+        isAwaitingFirstResponse: false,
+      })),
     // One update, so that a resumed screen never renders with the old time.
     setConnection: (connection) =>
-      set((state) => ({ connection, ...advanceClock(state, clock()) })),
+      set((state) => ({
+        connection,
+        isAwaitingFirstResponse: connection === "connecting",
+        ...advanceClock(state, clock()),
+      })),
     receiveSnapshot: ({ snapshot, serverTimeMs }) =>
       set((state) => ({
         ...mergeSnapshot(state, snapshot),

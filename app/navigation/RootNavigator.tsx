@@ -1,0 +1,71 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
+
+import { AboutScreen } from "@/app/screens/AboutScreen";
+import { BridgeDetailScreen } from "@/app/screens/BridgeDetailScreen";
+import { GuideScreen } from "@/app/screens/GuideScreen";
+import { NearestScreen } from "@/app/screens/NearestScreen";
+import { useServices } from "@/context/ServicesContext";
+import { useAppearance, useTheme } from "@/hooks/useTheme";
+
+import { ExternalRequests } from "./ExternalRequests";
+import { LINKING } from "./linking";
+import type { StackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const TABS_ONLY_STATE = { routes: [{ name: "Tabs" }] };
+
+function useNavigationTheme(): Theme {
+  const { background } = useTheme();
+  const baseTheme = useAppearance() === "dark" ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+}
+
+export type RootNavigatorProps = {
+  /** After a crash, the link that launched the app must not open again. */
+  ignoresLaunchLink: boolean;
+};
+
+export function RootNavigator({ ignoresLaunchLink }: RootNavigatorProps) {
+  const theme = useNavigationTheme();
+  const { hideSplashScreen } = useServices();
+  const [isReady, setIsReady] = useState(false);
+
+  function handleReady() {
+    setIsReady(true);
+    hideSplashScreen();
+  }
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      initialState={ignoresLaunchLink ? TABS_ONLY_STATE : undefined}
+      onReady={handleReady}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="BridgeDetail" component={BridgeDetailScreen} />
+          <Stack.Screen
+            name="Nearest"
+            component={NearestScreen}
+            options={{ animation: "none" }}
+          />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Guide" component={GuideScreen} />
+        </Stack.Navigator>
+        {isReady && <ExternalRequests />}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

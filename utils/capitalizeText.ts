@@ -1,0 +1,4 @@
+/** Makes the first letter of `text` upper case. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
