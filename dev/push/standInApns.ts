@@ -162,7 +162,8 @@ export async function startStandInApns(): Promise<StandInApns> {
     },
     async stop() {
       sessions.forEach((session) => session.destroy());
-      await once(server.close(), "close");
+      server.close();
+      await once(server, "close");
       keyDirectory.remove();
     },
   };
