@@ -12,6 +12,8 @@ import { withBascule } from "./plugins/withBascule";
 
 const settings = parseBuildSettings(process.env);
 
+const ICON_BACKGROUND_COLOR = "#00897D";
+
 /** Expo's template and its dependencies declare these; the app uses none. */
 const UNUSED_ANDROID_PERMISSIONS = [
   "android.permission.READ_EXTERNAL_STORAGE",
@@ -99,7 +101,7 @@ export default function createConfig({ config }: ConfigContext): ExpoConfig {
       adaptiveIcon: {
         foregroundImage: "./assets/images/adaptiveIcon.png",
         monochromeImage: "./assets/images/monochromeIcon.png",
-        backgroundColor: PALETTES.light.accent,
+        backgroundColor: ICON_BACKGROUND_COLOR,
       },
     },
     plugins: LIBRARY_PLUGINS,

@@ -96,7 +96,7 @@ describe.each(LOCALES)("in locale %s", (locale) => {
 });
 
 test.each<[ActivityStateName, string[]]>([
-  ["Closing soon", ["Closing soon", "closes in", "usually 24–41 min"]],
+  ["Closing soon", ["Closing soon", "closes in", "usually lasts 24–41 min"]],
   ["Closing soon, no time", ["Closing soon", "No time announced"]],
   ["Closed", ["Closed", "reopens in", "Northern Lark"]],
   ["Tracked vessel", ["from the ship’s position"]],

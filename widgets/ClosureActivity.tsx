@@ -113,11 +113,11 @@ export function ClosureActivity(
     );
   }
 
-  function renderNotice(text: string, size: number) {
+  function renderNotice(text: string) {
     return (
       <Text
         modifiers={[
-          font({ size, weight: "semibold" }),
+          font({ size: 14, weight: "semibold" }),
           foregroundStyle(theme.textSecondary),
           lineLimit(2),
           minimumScaleFactor(MIN_TEXT_SCALE),
@@ -142,22 +142,22 @@ export function ClosureActivity(
           <Text
             date={new Date(headline.timeMs)}
             dateStyle="time"
-            modifiers={getBoldStyle(0.8)}
+            modifiers={getBoldStyle(0.85)}
           />
         );
       case "value":
-        return <Text modifiers={getBoldStyle(0.8)}>{headline.text}</Text>;
+        return <Text modifiers={getBoldStyle(0.85)}>{headline.text}</Text>;
       case "imminent":
-        return <Text modifiers={getBoldStyle(0.65)}>{headline.text}</Text>;
+        return <Text modifiers={getBoldStyle(0.7)}>{headline.text}</Text>;
       case "notice":
-        return renderNotice(headline.text, Math.min(size / 2, 14));
+        return renderNotice(headline.text);
     }
   }
 
-  function renderCaption(size: number) {
+  function renderCaption(text: string | null, size: number) {
     return (
       <Text modifiers={getTextStyle(size, "regular", theme.textSecondary)}>
-        {view.caption}
+        {text}
       </Text>
     );
   }
@@ -246,15 +246,16 @@ export function ClosureActivity(
     accessibilityElement("combine"),
   ];
 
+  // The minimum heights keep each form from resizing when the headline changes.
   return {
     banner: (
       <VStack
-        spacing={12}
+        spacing={10}
         modifiers={[padding({ horizontal: 16, vertical: 14 })].concat(
           bannerModifiers,
         )}
       >
-        <HStack spacing={8}>
+        <HStack spacing={8} modifiers={[frame({ minHeight: 55 })]}>
           {renderSymbol(34)}
           {renderTitle(17, 14)}
           <Spacer minLength={0} />
@@ -263,7 +264,7 @@ export function ClosureActivity(
             spacing={0}
             modifiers={[layoutPriority(1)]}
           >
-            {renderCaption(12)}
+            {renderCaption(view.caption, 12)}
             {renderHeadline(34)}
           </VStack>
         </HStack>
@@ -282,10 +283,17 @@ export function ClosureActivity(
           {renderSymbol(22)}
           {renderTitle(14, 12)}
         </HStack>
-        <HStack alignment="lastTextBaseline" spacing={2}>
-          {renderCaption(11)}
+        <HStack
+          alignment="lastTextBaseline"
+          spacing={2}
+          modifiers={[frame({ minHeight: 27 })]}
+        >
+          {renderCaption(
+            headline.kind === "notice" ? headline.text : view.caption,
+            11,
+          )}
           <Spacer minLength={0} />
-          {renderHeadline(22)}
+          {headline.kind !== "notice" && renderHeadline(22)}
         </HStack>
       </VStack>
     ),
@@ -305,7 +313,7 @@ export function ClosureActivity(
     ),
     expandedTrailing: (
       <HStack modifiers={[padding({ trailing: 6, top: 16 })]}>
-        {renderCaption(12)}
+        {renderCaption(view.caption, 12)}
       </HStack>
     ),
     expandedBottom: (
@@ -316,7 +324,7 @@ export function ClosureActivity(
           accessibilityElement("combine"),
         ]}
       >
-        <HStack spacing={8}>
+        <HStack spacing={8} modifiers={[frame({ minHeight: 42 })]}>
           {renderTitle(17, 14)}
           <Spacer minLength={0} />
           <HStack modifiers={[layoutPriority(1)]}>{renderHeadline(34)}</HStack>

@@ -5,7 +5,12 @@ import { getSeawayTimeFormat } from "@bascule/domain/time/timeFormats";
 import { TEST_NOW_MS } from "@/dev/builders/domainBuilders";
 
 import { renderActivityTrees, type ActivityTrees } from "./activityLayout";
-import { ACTIVITY_STATE_NAMES, buildStateContent } from "./activityStates";
+import {
+  ACTIVITY_STATE_NAMES,
+  buildStateContent,
+  type ActivityStateName,
+  type StateContent,
+} from "./activityStates";
 import { renderNodeHtml, type RenderOptions } from "./nodeHtml";
 import {
   renderFigure,
@@ -103,9 +108,15 @@ export function renderActivityPreview(
 }
 
 /** An HTML document with every form of every state. */
-export function renderActivityGallery(locale: Locale): string {
+export function renderActivityGallery(
+  locale: Locale,
+  buildContent: (
+    stateName: ActivityStateName,
+    locale: Locale,
+  ) => StateContent = buildStateContent,
+): string {
   const sections = ACTIVITY_STATE_NAMES.map((stateName) => {
-    const { content, isStale } = buildStateContent(stateName, locale);
+    const { content, isStale } = buildContent(stateName, locale);
     return renderActivitySection(stateName, JSON.stringify(content), {
       nowMs: TEST_NOW_MS,
       isStale,

@@ -3,6 +3,7 @@ import {
   type ActivityContent,
   type ActivityInput,
 } from "@bascule/domain/activity/activityContent";
+import { CATALOG_BRIDGES } from "@bascule/domain/catalog/bridges";
 import type { Bridge } from "@bascule/domain/schemas/bridge";
 import type { Locale } from "@bascule/domain/schemas/common";
 
@@ -16,6 +17,11 @@ import {
 
 type ActivityState = Pick<ActivityInput, "bridge"> &
   Partial<ActivityInput> & { isStale?: boolean };
+
+export type StateContent = { content: ActivityContent; isStale: boolean };
+
+/** AIS limits a name to 20 characters. */
+const LONGEST_VESSEL_NAME = "Commodore Wainwright";
 
 const NO_PREDICTION = {
   predictedReopenAt: null,
@@ -68,7 +74,7 @@ function buildMaintenanceState(endMinuteOffset: number | null): ActivityState {
 }
 
 /** Every state of a Live Activity at `TEST_NOW_MS`, for the gallery and for tests. */
-export const ACTIVITY_STATES = {
+const ACTIVITY_STATES = {
   "Closing soon": { bridge: buildClosingBridge(getTestInstant(4.09)) },
   "Closing soon, no time": { bridge: buildClosingBridge(null) },
   Closed: {
@@ -122,12 +128,10 @@ export const ACTIVITY_STATE_NAMES = Object.keys(
   ACTIVITY_STATES,
 ) as ActivityStateName[];
 
-export function buildStateContent(
-  stateName: ActivityStateName,
-  locale: Locale = "en",
-): { content: ActivityContent; isStale: boolean } {
-  const { isStale = false, ...input }: ActivityState =
-    ACTIVITY_STATES[stateName];
+function buildContent(
+  { isStale = false, ...input }: ActivityState,
+  locale: Locale,
+): StateContent {
   const defaults = {
     vesselName: "Northern Lark",
     lastClosure: null,
@@ -135,4 +139,32 @@ export function buildStateContent(
     nowMs: TEST_NOW_MS,
   };
   return { content: buildActivityContent({ ...defaults, ...input }), isStale };
+}
+
+export function buildStateContent(
+  stateName: ActivityStateName,
+  locale: Locale = "en",
+): StateContent {
+  return buildContent(ACTIVITY_STATES[stateName], locale);
+}
+
+/** The state with the longest bridge name of `locale` and the longest vessel name. */
+export function buildLongestContent(
+  stateName: ActivityStateName,
+  locale: Locale,
+): StateContent {
+  const state: ActivityState = ACTIVITY_STATES[stateName];
+  const { names } = CATALOG_BRIDGES.reduce((longest, bridge) =>
+    bridge.names[locale].length > longest.names[locale].length
+      ? bridge
+      : longest,
+  );
+  return buildContent(
+    {
+      vesselName: LONGEST_VESSEL_NAME,
+      ...state,
+      bridge: { ...state.bridge, names },
+    },
+    locale,
+  );
 }

@@ -35,7 +35,7 @@ h2 { margin: 24px 0 8px; font-size: 15px }
 const FIT_TEXT_SCRIPT = `
 document.fonts.ready.then(() => {
   for (const text of document.querySelectorAll(".surface-text")) {
-    const isCut = () => text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4;
+    const isCut = () => text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 4;
     const minimumScale = Number(getComputedStyle(text).getPropertyValue("--minimum-scale") || 1);
     for (let percent = 98; isCut() && percent >= minimumScale * 100; percent -= 2) {
       text.style.fontSize = percent + "%";

@@ -21,8 +21,8 @@ function buildNotification(
 }
 
 test.each<[ActivityStateName, string]>([
-  ["Closing soon", "Closes around 08:18 · usually 24–41 min"],
-  ["Closing soon, no time", "No time announced · usually 24–41 min"],
+  ["Closing soon", "Closes around 08:18 · usually lasts 24–41 min"],
+  ["Closing soon, no time", "No time announced · usually lasts 24–41 min"],
   ["Closed", "Reopens around 08:21 · 08:19–08:24"],
   ["Any minute", "Reopens any minute · usually by 08:16"],
   ["Overdue", "Reopens in ~5 min · closed since 07:56"],

@@ -3,7 +3,7 @@ import type { Localized } from "../schemas/common";
 const en = {
   closesIn: "closes in",
   noClosingTime: "No time announced",
-  usualDuration: (range: string) => `usually ${range}`,
+  usualDuration: (range: string) => `usually lasts ${range}`,
   closedSoFar: "closed so far",
   closedSince: (time: string) => `closed since ${time}`,
   trackedFromVessel: "from the ship’s position",
@@ -29,7 +29,7 @@ export type ActivityMessages = typeof en;
 const fr: ActivityMessages = {
   closesIn: "ferme dans",
   noClosingTime: "Heure non annoncée",
-  usualDuration: (range) => `d’habitude ${range}`,
+  usualDuration: (range) => `dure d’habitude ${range}`,
   closedSoFar: "fermé depuis",
   closedSince: (time) => `fermé depuis ${time}`,
   trackedFromVessel: "selon la position du navire",
