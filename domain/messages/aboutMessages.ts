@@ -44,7 +44,7 @@ const en = {
     maps: {
       title: "Maps",
       detail:
-        "Approaches and channels © OpenStreetMap contributors (ODbL). Android map: GSHHG shorelines (LGPL 3) and Natural Earth.",
+        "Approaches and channels © OpenStreetMap contributors (ODbL). Android map: GSHHG shorelines by Wessel and Smith (LGPL 3) and Natural Earth.",
     },
     design: {
       title: "Type and icons",
@@ -99,7 +99,7 @@ const fr: AboutMessages = {
     maps: {
       title: "Cartes",
       detail:
-        "Approches et chenaux © les contributeurs d’OpenStreetMap (ODbL). Carte Android\u00A0: rivages GSHHG (LGPL 3) et Natural Earth.",
+        "Approches et chenaux © les contributeurs d’OpenStreetMap (ODbL). Carte Android\u00A0: rivages GSHHG de Wessel et Smith (LGPL 3) et Natural Earth.",
     },
     design: {
       title: "Police et icônes",
@@ -152,7 +152,7 @@ const es: AboutMessages = {
     maps: {
       title: "Mapas",
       detail:
-        "Accesos y canales © colaboradores de OpenStreetMap (ODbL). Mapa de Android: costas de GSHHG (LGPL 3) y Natural Earth.",
+        "Accesos y canales © colaboradores de OpenStreetMap (ODbL). Mapa de Android: costas GSHHG de Wessel y Smith (LGPL 3) y Natural Earth.",
     },
     design: {
       title: "Tipografía e iconos",

@@ -16,7 +16,9 @@ const en = {
   navigationApp: "Navigation app",
   askEveryTime: "Ask every time",
   notInstalled: "Not installed · opens the system map",
+  navigationAppNote: "The app that Navigate opens.",
   units: "Units",
+  unitsNote: "For distances and ship speeds.",
   unitNames: { km: "Kilometres", mi: "Miles" },
 
   guides: "At a glance",
@@ -27,8 +29,7 @@ const en = {
   clearMessage:
     "This deletes your followed bridges, alerts, alert history and live views from this phone, and this phone’s registration from our server. It can’t be undone.",
   clearConfirm: "Clear",
-  cleared: "Your data is cleared",
-  clearedOffline: "Cleared from this phone",
+  cleared: "Your data is cleared from this phone",
   clearFailed: "Couldn’t clear everything. Try again.",
   serverDeletionPending:
     "Your registration will be deleted from our server when the connection returns.",
@@ -45,7 +46,9 @@ const fr: SettingsMessages = {
   navigationApp: "App de navigation",
   askEveryTime: "Toujours demander",
   notInstalled: "Non installée · ouvre la carte du système",
+  navigationAppNote: "L’app qui ouvre les itinéraires.",
   units: "Unités",
+  unitsNote: "Pour les distances et la vitesse des navires.",
   unitNames: { km: "Kilomètres", mi: "Milles" },
 
   guides: "En un coup d’œil",
@@ -56,8 +59,7 @@ const fr: SettingsMessages = {
   clearMessage:
     "Vos ponts suivis, vos alertes, leur historique et vos directs seront supprimés de ce téléphone, et son inscription, de notre serveur. Cette action est irréversible.",
   clearConfirm: "Effacer",
-  cleared: "Vos données sont effacées",
-  clearedOffline: "Données effacées de ce téléphone",
+  cleared: "Données effacées de ce téléphone",
   clearFailed: "Impossible de tout effacer. Réessayez.",
   serverDeletionPending:
     "Votre inscription sera supprimée de notre serveur au retour de la connexion.",
@@ -73,7 +75,9 @@ const es: SettingsMessages = {
   navigationApp: "App de navegación",
   askEveryTime: "Preguntar siempre",
   notInstalled: "No instalada · abre el mapa del sistema",
+  navigationAppNote: "La app que abre las rutas.",
   units: "Unidades",
+  unitsNote: "Para las distancias y la velocidad de los barcos.",
   unitNames: { km: "Kilómetros", mi: "Millas" },
 
   guides: "De un vistazo",
@@ -84,8 +88,7 @@ const es: SettingsMessages = {
   clearMessage:
     "Se eliminarán de este teléfono tus puentes seguidos, tus alertas, su historial y tus vistas en vivo, y de nuestro servidor, el registro del teléfono. No se puede deshacer.",
   clearConfirm: "Borrar",
-  cleared: "Tus datos se han borrado",
-  clearedOffline: "Datos borrados de este teléfono",
+  cleared: "Datos borrados de este teléfono",
   clearFailed: "No se pudo borrar todo. Inténtalo de nuevo.",
   serverDeletionPending:
     "Tu registro se eliminará de nuestro servidor cuando vuelva la conexión.",
