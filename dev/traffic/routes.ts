@@ -35,7 +35,7 @@ export const ROUTES: Route[] = [
       { offsetMeters: 3090, durationMinutes: 18 },
       { offsetMeters: 6250, durationMinutes: 18 },
       { offsetMeters: 10_330, durationMinutes: 18 },
-      { offsetMeters: 12_600, durationMinutes: 70 },
+      { offsetMeters: 12_400, durationMinutes: 70 },
       { offsetMeters: 13_750, durationMinutes: 18 },
       { offsetMeters: 39_260, durationMinutes: 6 },
     ],

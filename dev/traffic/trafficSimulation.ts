@@ -80,24 +80,27 @@ export function createTrafficSimulation({
   originMs: number;
   seed?: string;
 }): TrafficSimulation {
-  const schedules = ROUTES.map((route) =>
-    createSchedule(route, { originMs, seed }),
+  const schedulesByChannelId = new Map(
+    ROUTES.map((route) => [
+      route.channelId,
+      createSchedule(route, { originMs, seed }),
+    ]),
   );
 
-  function listTransitsAt(nowMs: number): Transit[] {
-    return schedules.flatMap((listTransits) => listTransits(nowMs, nowMs));
+  function listTransits(channelId: string, nowMs: number): Transit[] {
+    return schedulesByChannelId.get(channelId)?.(nowMs, nowMs) ?? [];
   }
 
   return {
     getVessels: (nowMs) =>
-      listTransitsAt(nowMs).flatMap(
+      ROUTES.flatMap(({ channelId }) => listTransits(channelId, nowMs)).flatMap(
         (transit) => findVessel(transit, nowMs) ?? [],
       ),
 
     getBridgePage(bridgeId, nowMs) {
-      const lifts = listLifts(listTransitsAt(nowMs), bridgeId);
-      const isAnnounced =
-        getSpan(bridgeId).channelId !== UNANNOUNCED_CHANNEL_ID;
+      const { channelId } = getSpan(bridgeId);
+      const lifts = listLifts(listTransits(channelId, nowMs), bridgeId);
+      const isAnnounced = channelId !== UNANNOUNCED_CHANNEL_ID;
       return {
         statusText: getStatusText(lifts, nowMs),
         nextArrivalAtMs: isAnnounced ? findNextArrivalMs(lifts, nowMs) : null,

@@ -3,7 +3,8 @@ import { MINUTE_MS, SECOND_MS } from "../time/durations";
 import type { Calibration } from "./calibration";
 import { METERS_PER_SECOND_PER_KNOT, type Direction } from "./channelGeometry";
 import { REPORT_MAX_AGE_MS } from "./channelProgress";
-import { isFirstSpanOfLock, listSpansAhead } from "./spans";
+import { hasLockBefore } from "./locks";
+import { getDistanceAhead, getSpan, type Span } from "./spans";
 import { isVesselVisible } from "./vesselExpiry";
 import { isSmallCraft, type VesselTrack } from "./vesselTrack";
 
@@ -22,10 +23,12 @@ export type Approach = {
   speedKn: number;
   reportedAtMs: number;
   motion: "moving" | "waiting" | "moored";
-  /** The vessel must first pass the first span of a lock, where it will stop. */
+  /** The vessel must first enter a lock, where it will stop. */
   isBehindLock: boolean;
-  /** When the vessel entered the bridge's lock zone, if it has. */
+  /** When the vessel entered the lock zone that it is in, of any bridge. */
   lockArrivalMs: number | null;
+  /** That lock zone is this bridge's. */
+  isAtBridgeLock: boolean;
 };
 
 export type Passage = {
@@ -53,18 +56,19 @@ function getMotion(
   return hasMooredStatus || stopDurationMs > MAX_WAIT_MS ? "moored" : "waiting";
 }
 
-function findApproach(track: VesselTrack, bridgeId: string): Approach | null {
+function findApproach(track: VesselTrack, span: Span): Approach | null {
   const { progress, report } = track;
   if (progress === null || progress.direction === null) return null;
-  const { direction, lockArrival, reportedAtMs } = progress;
-  const spans = listSpansAhead({ ...progress, direction });
-  const span = spans.find((candidate) => candidate.bridgeId === bridgeId);
-  if (span === undefined) return null;
+  const { channelId, offsetMeters, direction, lockArrival, reportedAtMs } =
+    progress;
+  const position = { channelId, offsetMeters, direction };
+  const distanceMeters = getDistanceAhead(span, position);
+  if (distanceMeters <= 0) return null;
   return {
     mmsi: report.mmsi,
     isSmallCraft: isSmallCraft(track),
     direction,
-    distanceMeters: span.distanceMeters,
+    distanceMeters,
     speedKn: progress.speedKn,
     reportedAtMs,
     // Measured between reports, so that a receiver outage is not a stop.
@@ -72,11 +76,9 @@ function findApproach(track: VesselTrack, bridgeId: string): Approach | null {
       reportedAtMs - progress.movedAtMs,
       report.hasMooredStatus,
     ),
-    isBehindLock: spans
-      .slice(0, spans.indexOf(span))
-      .some((nearerSpan) => isFirstSpanOfLock(nearerSpan, direction)),
-    lockArrivalMs:
-      lockArrival?.bridgeId === bridgeId ? lockArrival.occurredAtMs : null,
+    isBehindLock: hasLockBefore(span, position),
+    lockArrivalMs: lockArrival?.occurredAtMs ?? null,
+    isAtBridgeLock: lockArrival?.bridgeId === span.bridgeId,
   };
 }
 
@@ -97,12 +99,15 @@ export function getBridgeTraffic(
   bridgeId: string,
   nowMs: number,
 ): BridgeTraffic {
+  const span = getSpan(bridgeId);
   const channelTracks = tracks.filter(
-    (track) => track.progress !== null && isVesselVisible(track.vessel, nowMs),
+    (track) =>
+      track.progress?.channelId === span.channelId &&
+      isVesselVisible(track.vessel, nowMs),
   );
   return {
     approaches: channelTracks
-      .flatMap((track) => findApproach(track, bridgeId) ?? [])
+      .flatMap((track) => findApproach(track, span) ?? [])
       .sort((first, second) => first.distanceMeters - second.distanceMeters),
     passages: channelTracks.flatMap(
       (track) => findPassage(track, bridgeId) ?? [],

@@ -65,8 +65,7 @@ function selectCause(
   if (opposing?.motion !== "moving") return nearest;
   // A span is raised for a vessel in its lock before that vessel moves.
   const isRaisedForLock =
-    nearest.lockArrivalMs !== null &&
-    !isInsideLiftDistance(opposing, calibration);
+    nearest.isAtBridgeLock && !isInsideLiftDistance(opposing, calibration);
   return isRaisedForLock ? nearest : opposing;
 }
 
@@ -115,6 +114,7 @@ export function projectReopeningMs(
   const isPredictable = pending.every(
     (approach) =>
       !hasLock &&
+      !approach.isBehindLock &&
       approach.speedKn >= MIN_RELIABLE_SPEED_KN &&
       isReportRecent(approach, nowMs),
   );

@@ -46,31 +46,27 @@ export function getSpan(bridgeId: string): Span {
   return span;
 }
 
+/** The distance to a point of the same channel; negative behind the vessel. */
+export function getDistanceAhead(
+  { offsetMeters }: { offsetMeters: number },
+  position: DirectedPosition,
+): number {
+  return (
+    DIRECTION_SIGNS[position.direction] * (offsetMeters - position.offsetMeters)
+  );
+}
+
 /** The spans that a vessel at `position` has yet to pass, nearest first. */
 export function listSpansAhead(position: DirectedPosition): SpanAhead[] {
-  const sign = DIRECTION_SIGNS[position.direction];
   return SPANS.filter((span) => span.channelId === position.channelId)
+    .filter((span) => getDistanceAhead(span, position) > 0)
     .map((span) => ({
       ...span,
-      distanceMeters: sign * (span.offsetMeters - position.offsetMeters),
+      distanceMeters: getDistanceAhead(span, position),
     }))
-    .filter((span) => span.distanceMeters > 0)
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
 export function isInLockZone(span: SpanAhead): boolean {
   return span.lockId !== null && span.distanceMeters <= LOCK_ZONE_METERS;
-}
-
-/** Whether `span` is the first span of a lock in `direction`. */
-export function isFirstSpanOfLock(span: Span, direction: Direction): boolean {
-  const sign = DIRECTION_SIGNS[direction];
-  return (
-    span.lockId !== null &&
-    !SPANS.some(
-      (other) =>
-        other.lockId === span.lockId &&
-        sign * (span.offsetMeters - other.offsetMeters) > 0,
-    )
-  );
 }

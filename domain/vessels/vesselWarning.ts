@@ -8,6 +8,7 @@ import {
   type Approach,
   type BridgeContext,
 } from "./bridgeTraffic";
+import { LOCK_ZONE_METERS } from "./spans";
 
 /** At a lower speed, a projected time is dominated by speed noise. */
 const MIN_PROJECTION_SPEED_KN = 1;
@@ -29,6 +30,15 @@ function isHeldAtLock({ lockArrivalMs }: Approach, nowMs: number): boolean {
   return lockArrivalMs !== null && nowMs - lockArrivalMs <= MAX_WAIT_MS;
 }
 
+/** Clarence St has no lock, but it closes as a ship leaves the lock before it. */
+function isLockNearLift(approach: Approach, { calibration }: BridgeContext) {
+  const liftDistanceMeters = calibration.liftDistanceMeters[approach.direction];
+  return (
+    approach.isAtBridgeLock ||
+    approach.distanceMeters <= liftDistanceMeters + LOCK_ZONE_METERS
+  );
+}
+
 /** Whether the report can predate a passage that the last lift already served. */
 function isPossiblyServed(approach: Approach, state: BridgeState): boolean {
   return (
@@ -40,7 +50,9 @@ function isPossiblyServed(approach: Approach, state: BridgeState): boolean {
 function shouldStartWarning(approach: Approach, context: BridgeContext) {
   const { state, nowMs } = context;
   if (approach.isBehindLock || isPossiblyServed(approach, state)) return false;
-  if (isHeldAtLock(approach, nowMs)) return isReportRecent(approach, nowMs);
+  if (isHeldAtLock(approach, nowMs) && isLockNearLift(approach, context)) {
+    return isReportRecent(approach, nowMs);
+  }
   const closingAtMs = projectClosingMs(approach, context);
   return closingAtMs !== null && closingAtMs - nowMs <= WARNING_LEAD_MS;
 }
