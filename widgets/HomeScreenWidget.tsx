@@ -135,7 +135,19 @@ export function HomeScreenWidget(
             {renderText(row.statusLabel, 15, "semibold", getStatusColor(row))}
             {renderText(row.qualifier, 11, "semibold", getStatusColor(row))}
           </VStack>
-          <Spacer minLength={0} />
+        </HStack>
+        <HStack
+          alignment="firstTextBaseline"
+          spacing={3}
+          modifiers={[padding({ top: 4 })]}
+        >
+          {renderText(
+            row.name,
+            17,
+            "semibold",
+            primaryColor,
+            hasExtraLine ? 1 : 2,
+          )}
           {content.nearestLabel === undefined ? null : (
             <Image
               systemName="location.fill"
@@ -145,15 +157,6 @@ export function HomeScreenWidget(
             />
           )}
         </HStack>
-        <VStack modifiers={[padding({ top: 4 })]}>
-          {renderText(
-            row.name,
-            17,
-            "semibold",
-            primaryColor,
-            hasExtraLine ? 1 : 2,
-          )}
-        </VStack>
         <Spacer minLength={0} />
         {renderText(row.caption, 12, "regular", secondaryColor)}
         {renderValue(row, row.footnote === undefined ? 32 : 28, 15)}
@@ -165,8 +168,7 @@ export function HomeScreenWidget(
   /** Rows share the height, so their text grows when there are fewer. */
   function renderListRow(row: WidgetRow) {
     const scale = [1.35, 1.15][content.rows.length - 1] ?? 1;
-    const hasTint =
-      isFullColor && (row.status !== "open" || content.rows.length === 1);
+    const hasTint = isFullColor && row.status !== "open";
     const statusText = [
       row.statusLabel,
       row.isStale ? row.footnote : row.qualifier,
@@ -236,11 +238,11 @@ export function HomeScreenWidget(
     );
   }
 
-  // The medium widget has no system margin, so that its rows can reach the edge.
-  const bridgeRow = isMedium ? undefined : content.rows[0];
-  const backgroundColor = bridgeRow
-    ? palette.status[bridgeRow.status].tint
+  const onlyRow = content.rows.length === 1 ? content.rows[0] : undefined;
+  const backgroundColor = onlyRow
+    ? palette.status[onlyRow.status].tint
     : palette.background;
+  // The medium widget has no system margin, so that its rows can reach the edge.
   return (
     <VStack
       spacing={3}
@@ -252,7 +254,9 @@ export function HomeScreenWidget(
       ]}
     >
       {content.notice ? renderNotice(content.notice) : null}
-      {bridgeRow ? renderBridge(bridgeRow) : content.rows.map(renderListRow)}
+      {onlyRow && !isMedium
+        ? renderBridge(onlyRow)
+        : content.rows.map(renderListRow)}
     </VStack>
   );
 }

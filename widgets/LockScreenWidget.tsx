@@ -98,7 +98,7 @@ export function LockScreenWidget(
       <Label
         title={phrases.filter(Boolean).join(SEPARATOR)}
         systemImage={symbolName}
-        modifiers={rootModifiers}
+        modifiers={[lineLimit(1), ...rootModifiers]}
       />
     );
   }

@@ -45,7 +45,7 @@ const IOS_FRAMES: Record<IosWidgetEnvironment["widgetFamily"], SurfaceFrame> = {
   systemMedium: { width: 338, height: 158, cornerRadius: 22 },
   accessoryCircular: { width: 72, height: 72, cornerRadius: 36 },
   accessoryRectangular: { width: 160, height: 72, cornerRadius: 0 },
-  accessoryInline: { width: 234, height: 26, cornerRadius: 0 },
+  accessoryInline: { width: 240, height: 26, cornerRadius: 0 },
 };
 
 /** Typical launcher cells. */

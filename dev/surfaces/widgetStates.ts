@@ -78,6 +78,11 @@ export const BRIDGE_STATES: WidgetState[] = [
   { name: "Closing soon", selection: "mellanby-ave" },
   { name: "Closing, no time", selection: "cp-railway-7b" },
   { name: "Closed", selection: "clarence-st" },
+  {
+    name: "12-hour clock",
+    selection: "clarence-st",
+    settings: { uses24HourClock: false },
+  },
   { name: "Lowering", selection: "larocque" },
   { name: "Any minute", selection: "victoria-downstream" },
   { name: "Overdue", selection: "victoria-upstream" },

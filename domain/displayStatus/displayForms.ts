@@ -4,7 +4,7 @@ import { getBridgeDisplay } from "../display/bridgeDisplay";
 import { getStaleTimeMs } from "../display/freshness";
 import type { Bridge } from "../schemas/bridge";
 import type { Locale } from "../schemas/common";
-import { MINUTE_MS } from "../time/durations";
+import { MAX_TRACKED_TIME_AGE_MS } from "../status/trackedEstimate";
 import { parseOptionalInstant } from "../time/instants";
 import { buildCarLines } from "./carText";
 import type { DisplayBridge, DisplayForm } from "./displayStatusSchema";
@@ -30,7 +30,7 @@ function listChangeTimes(bridge: Bridge): number[] {
     ...addOffset(bridge.predictedReopenAt, 0),
     ...addOffset(bridge.predictionHigh, 1),
     ...addOffset(bridge.trackedReopenAt, 0),
-    ...addOffset(bridge.trackedReopenAt, MINUTE_MS + 1),
+    ...addOffset(bridge.trackedReopenAt, MAX_TRACKED_TIME_AGE_MS + 1),
     ...bridge.maintenanceWindows.flatMap(({ endsAt }) => addOffset(endsAt, 0)),
   ].sort((first, second) => first - second);
 }

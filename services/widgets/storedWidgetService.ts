@@ -38,10 +38,11 @@ export function createStoredWidgetService(
     settings: PublishedSettings,
     document: DisplayStatus,
   ): Promise<void> {
-    const lastLocation =
-      settings.lastLocation === undefined
-        ? ((await store.settings.read())?.lastLocation ?? null)
-        : settings.lastLocation;
+    const stored = await store.settings.read();
+    // Clear my data replaces the install id, and no location may outlive it.
+    const storedLocation =
+      stored?.installId === settings.installId ? stored.lastLocation : null;
+    const { lastLocation = storedLocation } = settings;
     await store.settings.write({ ...settings, apiUrl, lastLocation });
     if (shouldReplaceDocument(await store.document.read(), document)) {
       await store.document.write(document);

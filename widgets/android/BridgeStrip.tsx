@@ -34,8 +34,8 @@ export function BridgeStrip(props: BridgeStripProps) {
         width: "match_parent",
         flexDirection: "row",
         alignItems: "center",
-        flexGap: 8,
-        paddingHorizontal: 12,
+        flexGap: hasAnswerColumn ? 8 : 6,
+        paddingHorizontal: hasAnswerColumn ? 12 : 8,
         ...style,
       }}
     >

@@ -50,7 +50,7 @@ export function BridgeTile({
             weight="600"
             color={statusColor}
           />
-          {row.qualifier && (
+          {row.qualifier && !row.footnote && (
             <FittedText
               text={row.qualifier}
               size={11}
@@ -71,7 +71,7 @@ export function BridgeTile({
       <AnswerValue
         row={row}
         palette={palette}
-        timeSize={row.footnote ? 26 : 32}
+        timeSize={row.footnote ? 26 : 30}
         align="left"
       />
       {row.footnote && (
