@@ -35,6 +35,8 @@ const IP_ADDRESS_NAME_TYPE = 7;
 export type StandInApns = StandInPushServer<"ios"> & {
   configuration: ApnsConfiguration;
   certificate: string;
+  /** Counts closed connections too. */
+  getConnectionCount(): number;
 };
 
 function generateCertificate() {
@@ -146,6 +148,7 @@ export async function startStandInApns(): Promise<StandInApns> {
   return {
     configuration,
     certificate: cert,
+    getConnectionCount: () => sessions.size,
     environment: {
       APNS_ADDRESS: `${HOST}:${configuration.port}`,
       APNS_KEY_FILE: configuration.keyFile,

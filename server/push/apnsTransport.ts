@@ -1,5 +1,12 @@
+import { readFileSync } from "node:fs";
+
 import { SECOND_MS } from "@bascule/domain/time/durations";
-import { Notification, Provider, type ResponseFailure } from "@parse/node-apn";
+import {
+  Notification,
+  Provider,
+  type ProviderOptions,
+  type ResponseFailure,
+} from "@parse/node-apn";
 
 import type { ApnsConfiguration } from "./pushConfiguration";
 import {
@@ -56,23 +63,35 @@ export function createApnsTransport(
   { host, port, keyFile, keyId, teamId, bundleId }: ApnsConfiguration,
   trustedCertificates?: string[],
 ): PushTransport {
-  const provider = new Provider({
-    token: { key: keyFile, keyId, teamId },
+  const options: ProviderOptions = {
+    token: { key: readFileSync(keyFile), keyId, teamId },
     address: host,
     port,
     ca: trustedCertificates,
     requestTimeout: PUSH_TIMEOUT_MS,
     // The library would retry without checking that the alert is still true.
     connectionRetryLimit: 0,
-  });
+  };
+  let currentProvider = new Provider(options);
+
+  /** node-apn would keep using a connection that has stopped answering. */
+  function replaceProvider(failedProvider: Provider): void {
+    if (failedProvider !== currentProvider) return;
+    currentProvider = new Provider(options);
+    void failedProvider.shutdown();
+  }
+
   return {
     async send(token, message) {
+      const provider = currentProvider;
       const notification = buildNotification(message, bundleId);
       const [failure] = (await provider.send(notification, token)).failed;
-      return failure ? classifyFailure(failure) : { outcome: "accepted" };
+      if (!failure) return { outcome: "accepted" };
+      if (failure.status === undefined) replaceProvider(provider);
+      return classifyFailure(failure);
     },
     async close() {
-      await provider.shutdown();
+      await currentProvider.shutdown();
     },
   };
 }
