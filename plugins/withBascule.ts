@@ -1,4 +1,4 @@
-import type { ConfigPlugin } from "expo/config-plugins";
+import { withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
 
 import type { BuildSettings } from "./buildSettings";
 import { withNearestButton } from "./nearestButton/withNearestButton";
@@ -6,11 +6,22 @@ import { withWidgets } from "./widgets/withWidgets";
 import { withNavigationApps } from "./withNavigationApps";
 import { withPrivacyManifests } from "./withPrivacyManifests";
 
+/** expo-task-manager always adds this mode, but only pushes wake the iOS app. */
+const withoutBackgroundFetch: ConfigPlugin = (config) =>
+  withInfoPlist(config, (modConfig) => {
+    const { modResults } = modConfig;
+    modResults.UIBackgroundModes = modResults.UIBackgroundModes?.filter(
+      (mode) => mode !== "fetch",
+    );
+    return modConfig;
+  });
+
 /**
  * Every local config plugin. Mods run in reverse order, so this must be applied
  * before expo-widgets' plugin, whose extension target it edits.
  */
 export const withBascule: ConfigPlugin<BuildSettings> = (config, settings) => {
+  config = withoutBackgroundFetch(config);
   config = withNavigationApps(config);
   config = withPrivacyManifests(config);
   config = withWidgets(config, settings);
