@@ -207,4 +207,11 @@ describe("limits of expo-widgets' renderer", () => {
       listTextNodes().flatMap((node) => listModifiers(node, "padding")),
     ).toEqual([]);
   });
+
+  test("each timer has a fixed width, or it would take all the width offered", () => {
+    const timers = listTextNodes().filter(({ props }) => props.timerInterval);
+    expect(
+      timers.filter((timer) => !listModifiers(timer, "frame")[0]?.width),
+    ).toEqual([]);
+  });
 });
