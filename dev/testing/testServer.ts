@@ -25,6 +25,8 @@ export type TestInstance = ServerProbe &
   RunningServer & {
     /** One JSON text per log entry. */
     logLines: string[];
+    /** The number of log entries that contain `text`. */
+    countLogs(text: string): number;
   };
 
 export type InstanceOptions = {
@@ -108,7 +110,13 @@ export async function startTestBackend(
       ),
     });
     servers.push(server);
-    return { ...server, ...createServerProbe(server.url), logLines };
+    return {
+      ...server,
+      ...createServerProbe(server.url),
+      logLines,
+      countLogs: (text) =>
+        logLines.filter((line) => line.includes(text)).length,
+    };
   }
 
   return {

@@ -222,7 +222,7 @@ describe("when the transaction of a change fails", () => {
       server.database,
     );
     server.seaway.setBridge(BRIDGE_ID, { statusText: "Unavailable" });
-    await waitUntil(() => server.logLines.join().includes("reject_rows"));
+    await waitUntil(() => server.countLogs("reject_rows") > 0);
   });
 
   test("the old status ages", async () => {
