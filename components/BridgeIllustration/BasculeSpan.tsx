@@ -10,7 +10,7 @@ export type SpanProps = {
   liftFraction: SharedValue<number>;
 };
 
-const RAISED_ANGLE_DEG = 64;
+const RAISED_ANGLE_DEG = 66;
 
 function Leaf({ liftFraction }: SpanProps) {
   const { steel, concrete } = useIllustrationColors();

@@ -9,7 +9,7 @@ export function Backdrop({ shoreColor }: { shoreColor: string }) {
   return (
     <SceneLayer>
       <Path
-        d="M30 52a6 6 0 0 1 1-12 11 11 0 0 1 21-3 8 8 0 0 1 11 5 5 5 0 0 1 0 10zM322 36a5 5 0 0 1 1-10 9 9 0 0 1 17-3 7 7 0 0 1 10 5 4 4 0 0 1 0 8z"
+        d="M30 60a6 6 0 0 1 1-12 11 11 0 0 1 21-3 8 8 0 0 1 11 5 5 5 0 0 1 0 10zM322 46a5 5 0 0 1 1-10 9 9 0 0 1 17-3 7 7 0 0 1 10 5 4 4 0 0 1 0 8z"
         fill={cloud}
       />
       <Path

@@ -12,8 +12,16 @@ export type ShipProps = {
 
 /** A lake freighter, seen from ahead. */
 export function Ship({ proximity }: ShipProps) {
-  const { hull, hullShade, cabin, cabinShade, window, steel, foam } =
-    useIllustrationColors();
+  const {
+    hull,
+    hullShade,
+    cabin,
+    cabinShade,
+    cabinOutline,
+    window,
+    steel,
+    foam,
+  } = useIllustrationColors();
   const distanceStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, proximity.get() * 1.5),
     transform: [{ scale: proximity.get() }],
@@ -21,16 +29,20 @@ export function Ship({ proximity }: ShipProps) {
   return (
     <SceneLayer style={[styles.ship, distanceStyle]}>
       <Path d="M200 70V54m-6 7h12m-9-4h6" stroke={steel} strokeWidth={1.5} />
-      <Rect x={183} y={80} width={34} height={24} fill={cabin} />
+      <Path
+        d="M181 70h38l-2 11v23h-34V81z"
+        fill={cabin}
+        stroke={cabinOutline}
+        strokeWidth={1.4}
+      />
       <Rect
         x={200}
-        y={80}
-        width={17}
-        height={24}
+        y={82}
+        width={16.3}
+        height={22}
         fill={cabinShade}
         opacity={0.5}
       />
-      <Path d="M181 70h38l-1.5 11h-35z" fill={cabin} />
       <Path d="M180 69.5h40M175 81.5h50" stroke={steel} strokeWidth={2} />
       <Path
         d="M185 73h6v4.5h-6zm8 0h6v4.5h-6zm8 0h6v4.5h-6zm8 0h6v4.5h-6zM188 87h3v3h-3zm7 0h3v3h-3zm7 0h3v3h-3zm7 0h3v3h-3z"

@@ -8,7 +8,7 @@ export type TrafficProps = { state: TrafficState; isRailOnly: boolean };
 
 /** The x of each car's centre. A negative value faces left. */
 const CAR_POSITIONS: Record<TrafficState, number[]> = {
-  crossing: [48, 172, -238, -346],
+  crossing: [28, 70, 200, -338],
   leaving: [-44, 352],
   waiting: [70, 36, -330, -364],
   roadwork: [],
@@ -25,7 +25,7 @@ const TRAIN_POSITIONS: Record<TrafficState, number | null> = {
 };
 
 const WAGON_OFFSETS = [-74, -112, -150, -188];
-const CONE_POSITIONS = [58, 78, 160, 184];
+const CONE_POSITIONS = [38, 58, 78];
 
 function Car({ position, index }: { position: number; index: number }) {
   const { carBodies, carWindow, steel } = useIllustrationColors();

@@ -70,13 +70,17 @@ export const BridgeIllustration = memo(function BridgeIllustration({
   return (
     <View
       aria-hidden
-      style={[styles.scene, status === "unknown" && styles.faded]}
+      style={[
+        styles.scene,
+        styles[mechanism],
+        status === "unknown" && styles.faded,
+      ]}
     >
       <Backdrop shoreColor={statusColor} />
       <Ship proximity={proximity} />
       <Approaches signalColor={statusColor} />
-      <Span liftFraction={liftFraction} />
       <Traffic state={pose.traffic} isRailOnly={isRailOnly} />
+      <Span liftFraction={liftFraction} />
       <NearWater />
     </View>
   );
@@ -84,5 +88,8 @@ export const BridgeIllustration = memo(function BridgeIllustration({
 
 const styles = StyleSheet.create({
   scene: { width: "100%", aspectRatio: SCENE_WIDTH / SCENE_HEIGHT },
+  // Leaves need less sky than towers do.
+  bascule: { marginTop: "-5%" },
+  vertical_lift: { marginTop: "1%" },
   faded: { opacity: 0.35 },
 });

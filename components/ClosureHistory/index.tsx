@@ -35,7 +35,7 @@ function ClosureRow({ closure, maxDurationSec, nowMs }: ClosureRowProps) {
   const isLargeText = useIsLargeText();
   const { durationSec, reason } = closure;
   const startMs = Date.parse(closure.startedAt);
-  const start = `${formatRelativeDay(startMs, nowMs, timeFormat)} ${formatClockTime(startMs, timeFormat)}`;
+  const start = `${formatRelativeDay(startMs, nowMs, timeFormat)}, ${formatClockTime(startMs, timeFormat)}`;
   const duration =
     durationSec === null
       ? notTimed
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   wrapped: { flexWrap: "wrap" },
-  start: { minWidth: 124 },
+  start: { minWidth: 132 },
   track: { flex: 1 },
   bar: { height: 8, minWidth: 8, borderRadius: RADII.pill },
   duration: { flexShrink: 1, minWidth: 52, textAlign: "right" },

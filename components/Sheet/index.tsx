@@ -5,13 +5,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
-import {
-  BackHandler,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { useEffect, useRef, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
@@ -22,6 +17,7 @@ import {
   SCREEN_PADDING,
   SPACING,
 } from "@/constants/theme";
+import { useAndroidBackButton } from "@/hooks/useAndroidBackButton";
 import { useMessages } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -62,22 +58,14 @@ export function Sheet({
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useAndroidBackButton(isVisible, onClose);
 
   useEffect(() => {
     if (!isVisible) return;
     const modal = modalRef.current;
     isPresentedRef.current = true;
     modal?.present();
-    const backSubscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => handleBackPress(),
-    );
     return () => {
-      backSubscription.remove();
       if (isPresentedRef.current) modal?.dismiss();
       isPresentedRef.current = false;
     };

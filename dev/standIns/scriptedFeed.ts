@@ -39,8 +39,12 @@ export function createScriptedFeed(
       type: "heartbeat",
       serverTime: formatInstant(clock()),
       regions: feed.snapshot.regions.flatMap(({ id }) => {
-        const bridge = bridges.find(({ regionId }) => regionId === id);
-        return bridge ? { id, updatedAt: bridge.updatedAt } : [];
+        // The oldest, so that a bridge built with old data stays old.
+        const [updatedAt] = bridges
+          .filter(({ regionId }) => regionId === id)
+          .map((bridge) => bridge.updatedAt)
+          .sort();
+        return updatedAt ? { id, updatedAt } : [];
       }),
       hasVesselPositions: feed.hasVesselPositions,
     };

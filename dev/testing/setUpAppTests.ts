@@ -12,5 +12,8 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@gorhom/bottom-sheet", () =>
+  jest.requireActual("./bottomSheetStandIn"),
+);
 
 setUpTests();

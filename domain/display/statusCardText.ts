@@ -60,7 +60,7 @@ function listClosedNotes(
     case "maintenance": {
       if (estimate.endsAtMs === null) return [messages.maintenanceNote];
       const end = formatClockTimeWithDate(estimate.endsAtMs, nowMs, timeFormat);
-      return [messages.maintenanceNote, messages.until(end)];
+      return [messages.announcedEnd(end)];
     }
     case "no_estimate":
       return sinceMs === null

@@ -29,6 +29,7 @@ const en = {
   tooFewClosures: "An estimate needs three recent closures.",
   startUnobserved: "We didn’t see when this closure began.",
   maintenanceNote: "Closed for maintenance work",
+  announcedEnd: (time: string) => `Announced reopening: ${time}`,
 
   lastClosures: "Last five closures",
   noClosuresTitle: "No closures yet",
@@ -72,6 +73,7 @@ const fr: typeof en = {
   tooFewClosures: "Il faut trois fermetures récentes pour estimer.",
   startUnobserved: "Nous n’avons pas vu le début de cette fermeture.",
   maintenanceNote: "Fermé pour des travaux d’entretien",
+  announcedEnd: (time) => `Réouverture annoncée\u00A0: ${time}`,
 
   lastClosures: "Cinq dernières fermetures",
   noClosuresTitle: "Aucune fermeture pour l’instant",
@@ -115,6 +117,7 @@ const es: typeof en = {
   tooFewClosures: "Hacen falta tres cierres recientes para estimar.",
   startUnobserved: "No vimos cuándo empezó este cierre.",
   maintenanceNote: "Cerrado por obras de mantenimiento",
+  announcedEnd: (time) => `Reapertura anunciada: ${time}`,
 
   lastClosures: "Últimos cinco cierres",
   noClosuresTitle: "Aún no hay cierres",
