@@ -5,7 +5,7 @@ import {
 } from "@bascule/domain/vessels/channelGeometry";
 import { SPANS } from "@bascule/domain/vessels/spans";
 
-import type { Route } from "./routes";
+import { ROUTES, type LockStop, type Route } from "./routes";
 import type { GetRandom } from "./seededRandom";
 
 const STEP_METERS = 50;
@@ -28,30 +28,44 @@ export type Leg = {
   speedKn: number;
 };
 
-function getMinDistance(offsets: readonly number[], offsetMeters: number) {
-  return offsets.reduce(
-    (minMeters, other) => Math.min(minMeters, Math.abs(other - offsetMeters)),
-    Infinity,
+type Waypoint = { offsetMeters: number; speedKn: number; lock?: LockStop };
+
+function getMinDistance(
+  points: readonly { offsetMeters: number }[],
+  offsetMeters: number,
+) {
+  return Math.min(
+    ...points.map((point) => Math.abs(point.offsetMeters - offsetMeters)),
   );
 }
 
-/** Returns the speed at an offset, for a ship that cruises at `cruiseSpeedKn`. */
-function createSpeedProfile({ channelId, locks }: Route) {
-  const lockOffsets = locks.map((lock) => lock.offsetMeters);
-  const spanOffsets = SPANS.filter((span) => span.channelId === channelId).map(
-    (span) => span.offsetMeters,
-  );
-  return function getSpeedKn(offsetMeters: number, cruiseSpeedKn: number) {
+/** The usual speed every 50 m of `route`, in upbound order. */
+function buildWaypoints(route: Route): Waypoint[] {
+  const { channelId, locks, cruiseSpeedKn, minOffsetMeters } = route;
+  const spans = SPANS.filter((span) => span.channelId === channelId);
+  const stepCount = (route.maxOffsetMeters - minOffsetMeters) / STEP_METERS;
+  return Array.from({ length: stepCount + 1 }, (_, index) => {
+    const offsetMeters = minOffsetMeters + index * STEP_METERS;
     const spanFraction =
       SPAN_SPEED_FRACTION +
-      ((1 - SPAN_SPEED_FRACTION) * getMinDistance(spanOffsets, offsetMeters)) /
+      ((1 - SPAN_SPEED_FRACTION) * getMinDistance(spans, offsetMeters)) /
         SPAN_APPROACH_METERS;
     const lockLimitKn =
       LOCK_SPEED_KN +
-      getMinDistance(lockOffsets, offsetMeters) / METERS_PER_KNOT_GAINED;
-    return Math.min(cruiseSpeedKn * Math.min(1, spanFraction), lockLimitKn);
-  };
+      getMinDistance(locks, offsetMeters) / METERS_PER_KNOT_GAINED;
+    return {
+      offsetMeters,
+      speedKn: Math.min(cruiseSpeedKn * Math.min(1, spanFraction), lockLimitKn),
+      lock: locks.find(
+        (lock) => getMinDistance([lock], offsetMeters) < STEP_METERS / 2,
+      ),
+    };
+  });
 }
+
+const WAYPOINTS_BY_ROUTE = new Map(
+  ROUTES.map((route) => [route, buildWaypoints(route)]),
+);
 
 /** The movement of one ship. `pace` scales all of its speeds. */
 export function buildLegs(
@@ -60,10 +74,11 @@ export function buildLegs(
   pace: number,
   getRandom: GetRandom,
 ): Leg[] {
-  const getSpeedKn = createSpeedProfile(route);
+  const waypoints = WAYPOINTS_BY_ROUTE.get(route) ?? buildWaypoints(route);
   const isUpbound = direction === "upbound";
-  const stepCount =
-    (route.maxOffsetMeters - route.minOffsetMeters) / STEP_METERS;
+  const nextWaypoints = isUpbound
+    ? waypoints.slice(1)
+    : waypoints.slice(0, -1).reverse();
   const legs: Leg[] = [];
   let startMs = 0;
   let fromMeters = isUpbound ? route.minOffsetMeters : route.maxOffsetMeters;
@@ -75,19 +90,14 @@ export function buildLegs(
     fromMeters = toMeters;
   }
 
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
-    const toMeters = fromMeters + (isUpbound ? STEP_METERS : -STEP_METERS);
+  for (const { offsetMeters, lock, speedKn: usualSpeedKn } of nextWaypoints) {
     speedDrift = 0.95 * speedDrift + getRandom(-0.04, 0.04);
-    const speedKn =
-      getSpeedKn(toMeters, route.cruiseSpeedKn) * pace * (1 + speedDrift);
+    const speedKn = usualSpeedKn * pace * (1 + speedDrift);
     const durationSec = STEP_METERS / (speedKn * METERS_PER_SECOND_PER_KNOT);
-    addLeg(toMeters, speedKn, durationSec * SECOND_MS);
-    const lock = route.locks.find(
-      ({ offsetMeters }) => Math.abs(offsetMeters - toMeters) < STEP_METERS / 2,
-    );
+    addLeg(offsetMeters, speedKn, durationSec * SECOND_MS);
     if (lock !== undefined) {
       addLeg(
-        toMeters,
+        offsetMeters,
         0,
         lock.durationMinutes * getRandom(0.8, 1.3) * MINUTE_MS,
       );
