@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { AppText } from "@/components/AppText";
@@ -47,15 +47,18 @@ export function SwipeToDelete({
     <ReanimatedSwipeable
       overshootRight={false}
       renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      {children}
+      {/* The release that ends a swipe must not press the row. */}
+      <View style={isOpen && styles.inert}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: "none" },
   button: {
     minWidth: 88,
     alignItems: "center",

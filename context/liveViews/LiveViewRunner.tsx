@@ -8,8 +8,9 @@ import {
 } from "@bascule/domain/activity/activityLimits";
 import { getVisibleStatus } from "@bascule/domain/display/freshness";
 import { MINUTE_MS } from "@bascule/domain/time/durations";
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
+import { useForegroundEffect } from "@/hooks/useForegroundEffect";
 import { useLocale } from "@/hooks/useMessages";
 
 import { useBridge, useFeed, useNowMs } from "../FeedContext";
@@ -87,12 +88,15 @@ function useSystemPolling({ activityId }: LiveView): void {
   const setToken = useLiveViews((state) => state.setToken);
   const nowMs = useNowMs();
 
-  useEffect(() => {
+  const pollSystem = useCallback(() => {
     reconcile().catch(ignoreFailure);
     pushGateway.getActivityToken(activityId).then((pushToken) => {
       if (pushToken !== null) setToken(activityId, pushToken);
     }, ignoreFailure);
-  }, [pushGateway, reconcile, setToken, activityId, nowMs]);
+  }, [pushGateway, reconcile, setToken, activityId]);
+
+  useEffect(pollSystem, [pollSystem, nowMs]);
+  useForegroundEffect(pollSystem);
 }
 
 function RunningLiveView({ liveView }: { liveView: LiveView }) {

@@ -1,7 +1,6 @@
 import { ALERT_OPTION_MESSAGES } from "../messages/alertOptionMessages";
 import { ALERT_SCREEN_MESSAGES } from "../messages/alertScreenMessages";
 import type { SubscriptionOptions, TimeRange } from "../schemas/install";
-import { DAY_MS, MINUTE_MS } from "../time/durations";
 import {
   formatClockTime,
   formatTime,
@@ -9,20 +8,25 @@ import {
 } from "../time/timeFormats";
 import { WEEKDAY_ORDER } from "./scheduleEditing";
 
-/** Any Sunday at 00:00 UTC: weekdays and minutes are formatted as offsets from it. */
-const SUNDAY_MS = Date.UTC(2023, 0, 1);
 const MIN_ABBREVIATED_RUN_LENGTH = 3;
 
 const WEEKDAY_PATTERNS = { narrow: "EEEEE", short: "EEE", long: "EEEE" };
+
+/** A local date for formatters and pickers, in a week without a clock change. */
+export function createScheduleDate(minuteOfDay: number, weekday = 0): Date {
+  // 1 January 2023 was a Sunday.
+  return new Date(2023, 0, 1 + weekday, 0, minuteOfDay);
+}
 
 export function formatWeekday(
   weekday: number,
   width: keyof typeof WEEKDAY_PATTERNS,
   timeFormat: TimeFormat,
 ): string {
-  return formatTime(SUNDAY_MS + weekday * DAY_MS, WEEKDAY_PATTERNS[width], {
+  const timeMs = createScheduleDate(0, weekday).getTime();
+  return formatTime(timeMs, WEEKDAY_PATTERNS[width], {
     ...timeFormat,
-    timeZone: "UTC",
+    timeZone: undefined,
   });
 }
 
@@ -30,10 +34,8 @@ export function formatMinuteOfDay(
   minuteOfDay: number,
   timeFormat: TimeFormat,
 ): string {
-  return formatClockTime(SUNDAY_MS + minuteOfDay * MINUTE_MS, {
-    ...timeFormat,
-    timeZone: "UTC",
-  });
+  const timeMs = createScheduleDate(minuteOfDay).getTime();
+  return formatClockTime(timeMs, { ...timeFormat, timeZone: undefined });
 }
 
 function groupConsecutiveWeekdays(weekdays: number[]): number[][] {

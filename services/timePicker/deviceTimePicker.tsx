@@ -1,6 +1,7 @@
 import { ALERT_OPTION_MESSAGES } from "@bascule/domain/messages/alertOptionMessages";
 import { COMMON_MESSAGES } from "@bascule/domain/messages/commonMessages";
 import { MINUTES_PER_HOUR } from "@bascule/domain/subscriptions/scheduleEditing";
+import { createScheduleDate } from "@bascule/domain/subscriptions/scheduleText";
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
 import { Platform } from "react-native";
 
@@ -20,8 +21,6 @@ export function DeviceTimePicker({
   const { cancel } = useMessages(COMMON_MESSAGES);
   const { uses24HourClock } = useTimeFormat();
   const isDialog = Platform.OS === "android";
-  // A fixed day without a daylight saving change has every minute once.
-  const value = new Date(2024, 0, 15, 0, minuteOfDay);
 
   function selectTime(time: Date) {
     onChange(time.getHours() * MINUTES_PER_HOUR + time.getMinutes());
@@ -32,7 +31,7 @@ export function DeviceTimePicker({
     <DateTimePicker
       mode="time"
       display={isDialog ? "default" : "spinner"}
-      value={value}
+      value={createScheduleDate(minuteOfDay)}
       is24Hour={uses24HourClock}
       accentColor={theme.accent}
       positiveButton={{ label: done }}

@@ -22,7 +22,11 @@ export const AlertRow = memo(function AlertRow({
 }) {
   const navigation = useNavigation();
   const timeFormat = useTimeFormat();
-  const { title, body } = getAlertText(alert, timeFormat);
+  // Without the vessel, each row keeps to two lines.
+  const { title, body } = getAlertText(
+    { ...alert, vesselName: null },
+    timeFormat,
+  );
   return (
     <ListRow
       leading={<StatusSymbol status={getAlertStatus(alert)} size={28} />}
