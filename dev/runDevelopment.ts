@@ -1,9 +1,13 @@
 // Starts the real server with its stand-ins, the control page and Metro.
 import { Client } from "pg";
 
+import { createPushTransports } from "@/server/push/createPushTransports";
+import { parsePushConfiguration } from "@/server/push/pushConfiguration";
+import type { PushTransports } from "@/server/push/pushTransport";
+
 import { createControlApp } from "./control/controlApp";
 import { registerControlRoutes } from "./control/controlRoutes";
-import { createDeviceHub } from "./control/deviceHub";
+import { createDeviceHub, type DeviceHub } from "./control/deviceHub";
 import { registerSurfaceRoutes } from "./control/surfaceRoutes";
 import { DATABASE_SERVER_URL } from "./databaseAddress";
 import { DEV_DIRECTORY, runExpo } from "./expoCommand";
@@ -38,14 +42,24 @@ async function checkDatabaseServer(): Promise<void> {
   }
 }
 
+/** A platform with credentials gets real pushes, so a scenario can drive a phone. */
+function createTransports(deviceHub: DeviceHub): PushTransports {
+  const real = createPushTransports(parsePushConfiguration(process.env));
+  const standIn = createStandInTransports((delivery) =>
+    deviceHub.sendCommand({ type: "push", delivery }),
+  );
+  return {
+    ios: real.ios ?? standIn.ios,
+    android: real.android ?? standIn.android,
+  };
+}
+
 async function main(): Promise<void> {
   await checkDatabaseServer();
   const deviceHub = createDeviceHub();
   const player = startScenarioPlayer(
     { HOST: DEV_HOST, PORT: DEV_SERVER_PORT },
-    createStandInTransports((delivery) =>
-      deviceHub.sendCommand({ type: "push", delivery }),
-    ),
+    createTransports(deviceHub),
   );
   console.log("Replaying the last 30 minutes of ship traffic…");
   await player.getCurrent();

@@ -1,3 +1,4 @@
+import { displayStatusSchema } from "@bascule/domain/displayStatus/displayStatusSchema";
 import { localeSchema, type Locale } from "@bascule/domain/schemas/common";
 import type { FastifyInstance } from "fastify";
 
@@ -7,6 +8,10 @@ import {
   renderActivitySection,
 } from "../surfaces/activityGallery";
 import { renderSurfacePage } from "../surfaces/surfacePage";
+import {
+  renderWidgetGallery,
+  renderWidgetPreviews,
+} from "../surfaces/widgetGallery";
 import type { DeviceHub } from "./deviceHub";
 
 const PREVIEW_REFRESH_SECONDS = 3;
@@ -36,10 +41,35 @@ async function renderRunningActivities({
   );
 }
 
-const SURFACES: Record<string, Surface> = {
+async function fetchDisplayStatus(serverUrl: string) {
+  const response = await fetch(`${serverUrl}/display-status?locale=en`);
+  return displayStatusSchema.parse(await response.json());
+}
+
+async function renderInstalledWidgets(
+  device: DeviceState,
+  serverUrl: string,
+): Promise<string> {
+  return renderWidgetPreviews(await fetchDisplayStatus(serverUrl), {
+    selections:
+      device.widgetSelections.length > 0
+        ? device.widgetSelections
+        : ["carlton-st", "nearest"],
+    lastLocation:
+      device.locationPermission === "granted" ? device.position : null,
+    uses24HourClock: device.uses24HourClock,
+    nowMs: Date.now(),
+  });
+}
+
+export const SURFACES: Record<string, Surface> = {
   activity: {
     renderGallery: renderActivityGallery,
     renderPreview: renderRunningActivities,
+  },
+  widget: {
+    renderGallery: renderWidgetGallery,
+    renderPreview: renderInstalledWidgets,
   },
 };
 

@@ -9,6 +9,7 @@ import type { Browser } from "playwright-core";
 import { startAppServer } from "@/e2e/support/appServer";
 import { launchBrowser } from "@/e2e/support/browser";
 
+import { captureGalleries } from "./captureGalleries";
 import { captureScene } from "./captureScene";
 import { renderContactSheet, type Screenshot } from "./contactSheet";
 import type { Scene } from "./scene";
@@ -84,6 +85,9 @@ async function main(): Promise<void> {
     { concurrency: CONCURRENT_PAGE_COUNT },
   ).then((results) => results.flat());
   await writeContactSheets(browser, screenshots);
+  for (const { label, png } of await captureGalleries(browser, namePattern)) {
+    console.log(await writeImage(label, png));
+  }
   await browser.close();
   await appServer.stop();
 }
