@@ -14,9 +14,10 @@ export type VesselHullProps = {
 
 /** Both point north, around the origin. */
 const HULL_PATH =
-  "M0-14C3.6-10.6 5-7 5-3V11Q5 13 3 13H-3Q-5 13-5 11V-3C-5-7-3.6-10.6 0-14Z";
-const DECK_PATH = "M-1.6 9.2h3.2M0-5V4.5";
-const HIGHLIGHT_SCALE = 1.25;
+  "M0-15C4.6-11.5 6.5-6.5 6.5-1V8C6.5 12 4.5 14 0 14S-6.5 12-6.5 8V-1C-6.5-6.5-4.6-11.5 0-15Z";
+const DECK_PATH =
+  "M-3.4 6.4h6.8v3.4h-6.8zM-2.2-.2h4.4v3.6h-4.4zM-2.2-5.6h4.4v3.6h-4.4z";
+const HIGHLIGHT_SCALE = 1.2;
 
 /** A ship seen from above, rotated to its heading. */
 export function VesselHull({ headingDeg, isHighlighted }: VesselHullProps) {
@@ -46,12 +47,7 @@ export function VesselHull({ headingDeg, isHighlighted }: VesselHullProps) {
         ) : (
           <>
             <Path d={HULL_PATH} strokeLinejoin="round" {...paint} />
-            <Path
-              d={DECK_PATH}
-              stroke={theme.background}
-              strokeWidth={1.6}
-              strokeLinecap="round"
-            />
+            <Path d={DECK_PATH} fill={theme.background} fillOpacity={0.85} />
           </>
         )}
       </Svg>

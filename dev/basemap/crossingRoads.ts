@@ -17,11 +17,11 @@ type Crossing = { kind: RoadKind; center: Point; normal: Point };
 /** At this zoom, one unit is within 10% of a metre on both canals. */
 const METRE_ZOOM = 15.78;
 const MAX_MISALIGNMENT_METERS = 350;
-const MAX_CONNECTION_METERS = 2000;
+const MAX_CONNECTION_METERS = 2600;
 const STUB_METERS = 400;
 const RAIL_METERS = 1800;
 /** The cosine of the sharpest turn from a crossing onto its connection. */
-const MIN_CONNECTION_ALIGNMENT = 0.8;
+const MIN_CONNECTION_ALIGNMENT = 0.7;
 const FREEWAY_ROUTE_PATTERN = /^(QEW|A-\d+)$/;
 
 const project = (point: Coordinates) => projectCoordinates(point, METRE_ZOOM);

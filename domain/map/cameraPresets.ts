@@ -7,6 +7,7 @@ import {
   type MapCamera,
   type MapViewport,
 } from "./camera";
+import { getScreenOffset } from "./projection";
 
 export const CANAL_IDS = ["welland", "montreal"] as const;
 export type CanalId = (typeof CANAL_IDS)[number];
@@ -21,6 +22,9 @@ const DRIVER_MAX_ZOOM = 12;
 
 /** The two Victoria spans, 360 m apart, have separate pins at this zoom. */
 const BRIDGE_ZOOM = 12.5;
+
+/** The most that a callout covers at the default text size. */
+const CALLOUT_HEIGHT_FRACTION = 0.45;
 
 export function listCanalBridges(canalId: CanalId) {
   return CATALOG_BRIDGES.filter(
@@ -76,10 +80,25 @@ export function getDriverCamera(
   return fitCameraAround(position, nearestBridges, viewport, DRIVER_MAX_ZOOM);
 }
 
-/** Centred on `bridge`, and close enough to separate it from its neighbours. */
-export function getBridgeCamera(
+/** Shows `bridge` in the part of the map that its callout leaves free. */
+export function getCalloutCamera(
   bridge: Coordinates,
   viewport: MapViewport,
+  zoom = BRIDGE_ZOOM,
 ): MapCamera {
-  return fitCamera([bridge], viewport, BRIDGE_ZOOM);
+  const bottom = viewport.height * CALLOUT_HEIGHT_FRACTION;
+  return fitCamera(
+    [bridge],
+    { ...viewport, padding: { ...viewport.padding, bottom } },
+    zoom,
+  );
+}
+
+export function isUnderCallout(
+  bridge: Coordinates,
+  { center, zoom }: MapCamera,
+  { height }: MapViewport,
+): boolean {
+  const y = height / 2 + getScreenOffset(center, bridge, zoom).y;
+  return y > height * (1 - CALLOUT_HEIGHT_FRACTION);
 }

@@ -1,12 +1,10 @@
-import Supercluster from "supercluster";
-
 import type { BridgeStatus } from "../schemas/bridge";
 import type { Coordinates } from "../schemas/common";
 import { MAX_ZOOM } from "./camera";
-import { WORLD_WIDTH_POINTS } from "./projection";
+import { getScreenOffset } from "./projection";
 
 /** Pins whose centres are closer than this would overlap. */
-export const CLUSTER_RADIUS_POINTS = 38;
+const MIN_PIN_DISTANCE_POINTS = 36;
 
 /** An unknown bridge can be closed, so a cluster that has one is not "open". */
 const STATUSES_BY_RESTRICTION = ["closed", "closing_soon", "unknown"] as const;
@@ -14,38 +12,53 @@ const STATUSES_BY_RESTRICTION = ["closed", "closing_soon", "unknown"] as const;
 /** One pin: a single member, or several that would overlap. */
 export type Cluster<Member> = Coordinates & { members: Member[] };
 
-/** Groups `members` for a map at `zoom`, keeping their order in each cluster. */
+function buildCluster<Member extends Coordinates>(
+  members: Member[],
+): Cluster<Member> {
+  return {
+    lat: members.reduce((sum, { lat }) => sum + lat, 0) / members.length,
+    lng: members.reduce((sum, { lng }) => sum + lng, 0) / members.length,
+    members,
+  };
+}
+
+function findOverlappingPair<Point extends Coordinates>(
+  points: readonly Point[],
+  zoom: number,
+): Point[] | undefined {
+  return points
+    .flatMap((first, index) =>
+      points.slice(index + 1).map((second) => {
+        const { x, y } = getScreenOffset(first, second, zoom);
+        return { pair: [first, second], distance: Math.hypot(x, y) };
+      }),
+    )
+    .filter(({ distance }) => distance < MIN_PIN_DISTANCE_POINTS)
+    .sort((first, second) => first.distance - second.distance)[0]?.pair;
+}
+
+/**
+ * Merges the two closest pins until none overlap at `zoom`. A single pass, as
+ * in supercluster, leaves overlaps along a line of bridges.
+ */
 export function clusterPoints<Member extends Coordinates>(
   members: readonly Member[],
   zoom: number,
 ): Cluster<Member>[] {
-  // The library clusters at whole zoom levels only. A single level with a
-  // scaled radius serves a fractional zoom.
-  const clusterIndex = new Supercluster<{ index: number }>({
-    minZoom: 0,
-    maxZoom: 0,
-    extent: WORLD_WIDTH_POINTS,
-    radius: CLUSTER_RADIUS_POINTS / 2 ** Math.min(zoom, MAX_ZOOM),
-  }).load(
-    members.map(({ lat, lng }, index) => ({
-      type: "Feature",
-      properties: { index },
-      geometry: { type: "Point", coordinates: [lng, lat] },
-    })),
-  );
-  return clusterIndex.getClusters([-180, -85, 180, 85], 0).map((feature) => {
-    const leaves =
-      "cluster_id" in feature.properties
-        ? clusterIndex.getLeaves(feature.properties.cluster_id, Infinity)
-        : [{ properties: feature.properties }];
-    const indexes = leaves.map(({ properties }) => properties.index);
-    const [lng = 0, lat = 0] = feature.geometry.coordinates;
-    return {
-      lat,
-      lng,
-      members: members.filter((_member, index) => indexes.includes(index)),
-    };
-  });
+  let clusters = members.map((member) => buildCluster([member]));
+  for (;;) {
+    const pair = findOverlappingPair(clusters, Math.min(zoom, MAX_ZOOM));
+    if (!pair) return clusters;
+    const mergedMembers = members.filter((member) =>
+      pair.some((cluster) => cluster.members.includes(member)),
+    );
+    // The merged cluster takes the index of its first part, to keep the order.
+    clusters = clusters
+      .filter((cluster) => cluster !== pair[1])
+      .map((cluster) =>
+        cluster === pair[0] ? buildCluster(mergedMembers) : cluster,
+      );
+  }
 }
 
 /** False when `members` share one pin even at the maximum zoom, as 7A and 7B do. */

@@ -13,7 +13,7 @@ type TownRow = [string, number, number, number];
 /** Approximate centres, the most important first. */
 const TOWNS: TownRow[] = [
   ["Toronto", 43.7, -79.4, 0],
-  ["Montréal", 45.51, -73.6, 0],
+  ["Montréal", 45.51, -73.6, 6.5],
   ["Ottawa", 45.4, -75.7, 0],
   ["Buffalo", 42.89, -78.85, 0],
   ["Kingston", 44.26, -76.5, 0],
@@ -24,7 +24,7 @@ const TOWNS: TownRow[] = [
   ["Syracuse", 43.05, -76.15, 5.5],
   ["Hamilton", 43.24, -79.87, 6],
   ["Cornwall", 45.04, -74.74, 6],
-  ["St. Catharines", 43.162, -79.255, 7.5],
+  ["St. Catharines", 43.172, -79.268, 7.5],
   ["Niagara Falls", 43.095, -79.105, 7.5],
   ["Laval", 45.58, -73.73, 7.5],
   ["Valleyfield", 45.258, -74.125, 7.5],

@@ -32,10 +32,6 @@ const CHANNEL_LINES: GeoJSON = {
   })),
 };
 
-const CASING_WIDTH = 2;
-/** Further out, a road is too thin for two colours and shows only its casing. */
-const FILL_MIN_ZOOM = 9.8;
-
 /** TypeScript infers `string` for the `type` fields of an imported JSON file. */
 function buildSource(data: object): SourceSpecification {
   return { type: "geojson", data: data as GeoJSON };
@@ -61,24 +57,20 @@ function buildLineLayer(
 type RoadStyle = {
   kind: "freeway" | "road";
   color: string;
-  casingColor: string;
   minZoom: number;
   maxWidth: number;
 };
 
 function buildRoadLayer(
+  id: string,
   source: string,
-  part: "casing" | "fill",
-  { kind, color, casingColor, minZoom, maxWidth }: RoadStyle,
+  { kind, color, minZoom, maxWidth }: RoadStyle,
 ): LineLayerSpecification {
-  const isCasing = part === "casing";
   return {
-    ...buildLineLayer(`${source}-${kind}-${part}`, source, {
-      "line-color": isCasing ? casingColor : color,
-      "line-width": isCasing
-        ? scaleWithZoom([minZoom, 0.7], [MAX_ZOOM, maxWidth + CASING_WIDTH])
-        : scaleWithZoom([FILL_MIN_ZOOM, 0], [MAX_ZOOM, maxWidth]),
-      "line-opacity": scaleWithZoom([minZoom, 0], [minZoom + 1, 1]),
+    ...buildLineLayer(id, source, {
+      "line-color": color,
+      "line-width": scaleWithZoom([minZoom, 0.6], [MAX_ZOOM, maxWidth]),
+      "line-opacity": scaleWithZoom([minZoom, 0], [minZoom + 1.5, 1]),
     }),
     filter: ["==", ["get", "kind"], kind],
     minzoom: minZoom,
@@ -90,16 +82,14 @@ function buildLayers(appearance: Appearance): LayerSpecification[] {
   const road: RoadStyle = {
     kind: "road",
     color: colors.road,
-    casingColor: colors.roadCasing,
-    minZoom: 8,
-    maxWidth: 5,
+    minZoom: 7.5,
+    maxWidth: 4,
   };
   const freeway: RoadStyle = {
     kind: "freeway",
     color: colors.freeway,
-    casingColor: colors.freewayCasing,
     minZoom: 3,
-    maxWidth: 7,
+    maxWidth: 6,
   };
   return [
     {
@@ -131,8 +121,7 @@ function buildLayers(appearance: Appearance): LayerSpecification[] {
       "line-color": colors.border,
       "line-dasharray": [3, 3],
     }),
-    buildRoadLayer("roads", "casing", road),
-    buildRoadLayer("roads", "fill", road),
+    buildRoadLayer("roads", "roads", road),
     // The channel covers the ordinary roads, so only a real crossing spans it.
     buildLineLayer("channels", "channels", {
       // Each end fades into the lake or river that it opens onto.
@@ -160,12 +149,9 @@ function buildLayers(appearance: Appearance): LayerSpecification[] {
       filter: ["==", ["get", "kind"], "rail"],
       minzoom: 10,
     },
-    buildRoadLayer("crossings", "casing", road),
-    buildRoadLayer("crossings", "fill", road),
-    buildRoadLayer("roads", "casing", freeway),
-    buildRoadLayer("crossings", "casing", freeway),
-    buildRoadLayer("roads", "fill", freeway),
-    buildRoadLayer("crossings", "fill", freeway),
+    buildRoadLayer("crossing-roads", "crossings", road),
+    buildRoadLayer("freeways", "roads", freeway),
+    buildRoadLayer("crossing-freeways", "crossings", freeway),
   ];
 }
 

@@ -31,7 +31,11 @@ export function CauseVesselCard({ bridgeId }: { bridgeId: string }) {
 
   function showBridge(selectedBridgeId: string) {
     if (selectedBridgeId === bridgeId) return;
-    navigation.navigate("BridgeDetail", { bridgeId: selectedBridgeId });
+    navigation.navigate(
+      "BridgeDetail",
+      { bridgeId: selectedBridgeId },
+      { pop: true },
+    );
   }
 
   return (

@@ -82,7 +82,11 @@ export function OtherCrossings({ bridgeId }: { bridgeId: string }) {
               origin={bridge}
               units={units}
               onShowDetail={() =>
-                navigation.navigate("BridgeDetail", { bridgeId: crossing.id })
+                navigation.navigate(
+                  "BridgeDetail",
+                  { bridgeId: crossing.id },
+                  { pop: true },
+                )
               }
               onNavigate={() => openSheet(crossing)}
             />

@@ -25,7 +25,7 @@ type LabelContent =
 
 export type MarkerLabel = LabelRequest & LabelContent & { key: string };
 
-const FIXED_CROSSING_MIN_ZOOM = 9;
+const FIXED_CROSSING_MIN_ZOOM = 10;
 const PIN_LABEL_GAP = PIN_DIAMETER / 2 + 5;
 const PLACE_LABEL_GAP = 12;
 const EAST_DEG = 90;

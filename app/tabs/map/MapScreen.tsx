@@ -1,9 +1,10 @@
 import { fitCamera, type MapCamera } from "@bascule/domain/map/camera";
 import {
   findCanalInView,
-  getBridgeCamera,
+  getCalloutCamera,
   getCanalCamera,
   getSystemCamera,
+  isUnderCallout,
 } from "@bascule/domain/map/cameraPresets";
 import { canSeparateByZooming } from "@bascule/domain/map/clustering";
 import { COMMON_MESSAGES } from "@bascule/domain/messages/commonMessages";
@@ -60,12 +61,19 @@ export function MapScreen() {
   }
 
   function selectPin(bridges: Bridge[]) {
-    if (canSeparateByZooming(bridges)) showArea(fitCamera(bridges, viewport));
-    else setSelectedBridgeIds(bridges.map(({ id }) => id));
+    if (canSeparateByZooming(bridges)) {
+      showArea(fitCamera(bridges, viewport));
+      return;
+    }
+    const [bridge] = bridges;
+    if (bridge && isUnderCallout(bridge, settledCamera, viewport)) {
+      showArea(getCalloutCamera(bridge, viewport, settledCamera.zoom));
+    }
+    setSelectedBridgeIds(bridges.map(({ id }) => id));
   }
 
   useLinkedBridge((bridge) => {
-    showArea(getBridgeCamera(bridge, viewport));
+    showArea(getCalloutCamera(bridge, viewport));
     setSelectedBridgeIds([bridge.id]);
   });
 

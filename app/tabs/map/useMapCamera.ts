@@ -34,15 +34,18 @@ export function useMapCamera(size: MapSize) {
   );
   const [settledCamera, setSettledCamera] = useState<MapCamera | null>(null);
 
+  const camera = requestedCamera ?? initialCamera;
+
   return {
     viewport,
-    camera: requestedCamera ?? initialCamera,
-    settledCamera: settledCamera ?? initialCamera,
+    camera,
+    // A map does not report the camera that it starts with.
+    settledCamera: settledCamera ?? camera,
     setSettledCamera,
-    moveCamera: (camera: MapCamera) => setRequestedCamera(camera),
+    moveCamera: (next: MapCamera) => setRequestedCamera(next),
     /** Moves only if nothing has moved the camera yet. */
-    suggestCamera: (camera: MapCamera) =>
-      setRequestedCamera((current) => current ?? camera),
+    suggestCamera: (next: MapCamera) =>
+      setRequestedCamera((current) => current ?? next),
   };
 }
 

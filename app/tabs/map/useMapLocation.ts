@@ -10,6 +10,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { useDeviceLocation } from "@/context/LocationContext";
 import { useForegroundEffect } from "@/hooks/useForegroundEffect";
+import type { LocationPermission } from "@/services/location/locationService";
 
 import type { MapCameraControls } from "./useMapCamera";
 
@@ -46,9 +47,13 @@ export function useMapLocation({
     return position;
   }
 
-  async function updatePosition() {
+  async function updatePosition({
+    permission,
+  }: {
+    permission: LocationPermission;
+  }) {
     // Android would show a refused prompt again.
-    if ((await refresh()).permission === "denied") {
+    if (permission === "denied") {
       setNotice({ kind: "denied" });
       return;
     }
@@ -70,12 +75,12 @@ export function useMapLocation({
     );
   }
 
-  const handleFocus = useEffectEvent(() => void updatePosition());
+  const handleFocus = useEffectEvent(() => void refresh().then(updatePosition));
   useEffect(() => {
     if (isFocused) handleFocus();
   }, [isFocused]);
   useForegroundEffect(() => {
-    if (isFocused) void updatePosition();
+    if (isFocused) void refresh().then(updatePosition);
   });
 
   return {
