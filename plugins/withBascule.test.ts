@@ -29,7 +29,7 @@ const GOOGLE_SERVICES_PATH = path.join(
 let prebuild: Prebuild;
 let manifest: Awaited<ReturnType<Prebuild["readAndroidManifest"]>>;
 
-function exists(relativePath: string): boolean {
+function hasFile(relativePath: string): boolean {
   return fs.existsSync(path.join(prebuild.directory, relativePath));
 }
 
@@ -73,7 +73,7 @@ describe.each(TARGETS)("the iOS %s target", (target) => {
     const { sourcePaths, resourcePaths } = prebuild.getIosTarget(target);
     expect(
       [...sourcePaths, ...resourcePaths].filter(
-        (filePath) => !exists(filePath),
+        (filePath) => !hasFile(filePath),
       ),
     ).toEqual([]);
   });
@@ -250,7 +250,7 @@ describe("the Android app", () => {
   });
 
   test("contains the configured Firebase file", () => {
-    expect(exists("android/app/google-services.json")).toBe(true);
+    expect(hasFile("android/app/google-services.json")).toBe(true);
   });
 
   test("declares a tile that only the system can bind", () => {
@@ -299,7 +299,7 @@ describe("the Android app", () => {
     "drawable-xhdpi/splashscreen_logo.png",
     "mipmap-xhdpi/ic_launcher_monochrome.webp",
   ])("has the image %s", (resourcePath) => {
-    expect(exists(`${ANDROID_MAIN}/res/${resourcePath}`)).toBe(true);
+    expect(hasFile(`${ANDROID_MAIN}/res/${resourcePath}`)).toBe(true);
   });
 });
 

@@ -6,9 +6,10 @@ import { launchBrowser } from "@/e2e/support/browser";
 
 import {
   renderActivityGallery,
-  renderActivityPreview,
+  renderActivitySection,
 } from "./activityGallery";
 import { buildLongestContent, buildStateContent } from "./activityStates";
+import { renderSurfacePage } from "./surfacePage";
 
 /** The system cuts off a taller Lock Screen or expanded form. */
 const MAX_HEIGHT_POINTS = 160;
@@ -27,7 +28,13 @@ function renderPreview(bridgeName: string): string {
     ...buildStateContent("Closed").content,
     bridgeName,
   });
-  return renderActivityPreview(props, { nowMs: TEST_NOW_MS, isStale: false });
+  return renderSurfacePage(
+    "Preview",
+    renderActivitySection("Running", props, {
+      nowMs: TEST_NOW_MS,
+      isStale: false,
+    }),
+  );
 }
 
 beforeAll(async () => {

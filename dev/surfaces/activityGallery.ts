@@ -96,17 +96,6 @@ export function renderActivitySection(
   );
 }
 
-/** An HTML document with every form of one running activity. */
-export function renderActivityPreview(
-  props: string,
-  state: { nowMs: number; isStale: boolean },
-): string {
-  return renderSurfacePage(
-    "Live Activity",
-    renderActivitySection("Running", props, state),
-  );
-}
-
 /** An HTML document with every form of every state. */
 export function renderActivityGallery(
   locale: Locale,

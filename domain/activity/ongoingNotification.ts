@@ -1,3 +1,4 @@
+import { capitalizeText } from "../display/capitalizeText";
 import { PALETTES } from "../display/palette";
 import { ACTIVITY_MESSAGES } from "../messages/activityMessages";
 import { STATUS_MESSAGES } from "../messages/statusMessages";
@@ -31,10 +32,6 @@ export type OngoingNotification = {
   entries: NotificationEntry[];
   dismissAtMs: number | null;
 };
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** The timer sits in the notification's header, so the text gives a clock time. */
 function formatHeadline(
@@ -92,7 +89,7 @@ function buildEntry(
     status,
     color: PALETTES.light.status[status].fill,
     title: `${content.bridgeName} · ${view.statusLabel}`,
-    text: capitalize(phrases.filter(Boolean).join(" · ")),
+    text: capitalizeText(phrases.filter(Boolean).join(" · ")),
     subText:
       status === "unknown"
         ? null

@@ -25,7 +25,7 @@ function pressButton(ageMs = 0) {
   });
 }
 
-function subscribe() {
+function subscribeListener() {
   unsubscribe = createDeviceNearestRequests().subscribe(listener);
 }
 
@@ -38,24 +38,24 @@ beforeEach(() => {
 afterEach(() => unsubscribe());
 
 test("a launch without a press reports nothing", () => {
-  subscribe();
+  subscribeListener();
   expect(listener).not.toHaveBeenCalled();
 });
 
 test("a press during a cold start is reported on subscription", () => {
   pressButton(NEAREST_REQUEST_MAX_AGE_MS);
-  subscribe();
+  subscribeListener();
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test("an expired press is not replayed", () => {
   pressButton(NEAREST_REQUEST_MAX_AGE_MS + 1);
-  subscribe();
+  subscribeListener();
   expect(listener).not.toHaveBeenCalled();
 });
 
 test("each press in a running app is reported", () => {
-  subscribe();
+  subscribeListener();
   pressButton(2);
   pressButton(1);
   expect(listener).toHaveBeenCalledTimes(2);
@@ -63,14 +63,14 @@ test("each press in a running app is reported", () => {
 
 test("a handled press is not reported to a later subscriber", () => {
   pressButton();
-  subscribe();
+  subscribeListener();
   unsubscribe();
-  subscribe();
+  subscribeListener();
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test("a press after unsubscribing is not reported", () => {
-  subscribe();
+  subscribeListener();
   unsubscribe();
   pressButton();
   expect(listener).not.toHaveBeenCalled();
