@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import {
   DarkTheme,
   DefaultTheme,
@@ -12,6 +11,7 @@ import { AboutScreen } from "@/app/screens/AboutScreen";
 import { BridgeDetailScreen } from "@/app/screens/BridgeDetailScreen";
 import { GuideScreen } from "@/app/screens/GuideScreen";
 import { NearestScreen } from "@/app/screens/NearestScreen";
+import { SheetProvider } from "@/components/Sheet/SheetProvider";
 import { useServices } from "@/context/ServicesContext";
 import { useAppearance, useTheme } from "@/hooks/useTheme";
 
@@ -52,7 +52,7 @@ export function RootNavigator({ ignoresLaunchLink }: RootNavigatorProps) {
       initialState={ignoresLaunchLink ? TABS_ONLY_STATE : undefined}
       onReady={handleReady}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="BridgeDetail" component={BridgeDetailScreen} />
@@ -65,7 +65,7 @@ export function RootNavigator({ ignoresLaunchLink }: RootNavigatorProps) {
           <Stack.Screen name="Guide" component={GuideScreen} />
         </Stack.Navigator>
         {isReady && <ExternalRequests />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -24,6 +24,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const theme = useTheme();
   const messages = useMessages(COMMON_MESSAGES);
   const selectedName = state.routes[state.index]?.name;
+
+  function handlePress(name: keyof TabParamList) {
+    // The selected tab's list scrolls to its top on this event.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="tablist"
@@ -45,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={messages.tabs[name]}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => handlePress(name)}
             style={({ pressed }) => [
               styles.tab,
               isSelected && { backgroundColor: theme.accentTint },

@@ -118,6 +118,12 @@ describe("the Nearest button", () => {
     expect(device.getState().openedUrls).toEqual(["app-settings:"]);
   });
 
+  test("hides the list from a screen reader behind its sheet", async () => {
+    await renderApp({ device: { position: null } });
+    await pressControl("Nearest");
+    expect(screen.queryByRole("button", { name: /^Carlton St/ })).toBeNull();
+  });
+
   test("explains when the phone has no position", async () => {
     await renderApp({ device: { position: null } });
     await pressControl("Nearest");

@@ -1,8 +1,9 @@
 import { getShortRegionName } from "@bascule/domain/display/regionText";
 import { BRIDGE_LIST_MESSAGES } from "@bascule/domain/messages/bridgeListMessages";
 import { COMMON_MESSAGES } from "@bascule/domain/messages/commonMessages";
-import { useState } from "react";
-import { RefreshControl } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { RefreshControl, type ScrollView } from "react-native";
 
 import { FeedBanner } from "@/app/shared/FeedBanner";
 import { FeedPlaceholder } from "@/app/shared/FeedPlaceholder";
@@ -30,6 +31,8 @@ export function BridgesTab() {
   const refreshFeed = useRefreshFeed();
   const [regionId, setRegionId] = useState<string | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<ScrollView>(null);
+  useScrollToTop(listRef);
 
   async function handleRefresh() {
     setIsRefreshing(true);
@@ -57,6 +60,7 @@ export function BridgesTab() {
       {/* The key returns the list to its top when the region changes. */}
       <ScreenBody
         key={regionId}
+        ref={listRef}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
+import type { ComponentPropsWithRef } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { SCREEN_PADDING, SPACING } from "@/constants/theme";
 
@@ -6,7 +7,7 @@ import { SCREEN_PADDING, SPACING } from "@/constants/theme";
 export function ScreenBody({
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps) {
+}: ComponentPropsWithRef<typeof ScrollView>) {
   return (
     <ScrollView
       contentContainerStyle={[styles.content, contentContainerStyle]}

@@ -21,6 +21,8 @@ import { useAndroidBackButton } from "@/hooks/useAndroidBackButton";
 import { useMessages } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
 
+import { useOpenSheetRegistration } from "./SheetProvider";
+
 export type SheetProps = {
   isVisible: boolean;
   title: string;
@@ -59,6 +61,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   useAndroidBackButton(isVisible, onClose);
+  useOpenSheetRegistration(isVisible);
 
   useEffect(() => {
     if (!isVisible) return;
@@ -98,7 +101,6 @@ export function Sheet({
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[

@@ -2,30 +2,51 @@
 // sheet would never finish moving. The library's own mock is always open.
 import {
   useEffect,
+  useId,
   useImperativeHandle,
   useState,
   type PropsWithChildren,
+  type ReactNode,
   type Ref,
 } from "react";
+import { View } from "react-native";
+import { create } from "zustand";
 
 export { ScrollView as BottomSheetScrollView } from "react-native";
-export { Fragment as BottomSheetModalProvider } from "react";
 
 type ModalProps = PropsWithChildren<{
   ref: Ref<{ present: () => void; dismiss: () => void }>;
   onDismiss: () => void;
 }>;
 
-const dismissCallbacks = new Set<() => void>();
+type PresentedSheet = { id: string; content: ReactNode; dismiss: () => void };
+
+const usePresentedSheets = create<PresentedSheet[]>(() => []);
+
 const modalControls = {
-  dismissAll: () => dismissCallbacks.forEach((dismiss) => dismiss()),
+  dismissAll: () =>
+    usePresentedSheets.getState().forEach((sheet) => sheet.dismiss()),
 };
 
 export function useBottomSheetModal() {
   return modalControls;
 }
 
+/** Like the library, renders each sheet's content outside its own screen. */
+export function BottomSheetModalProvider({ children }: PropsWithChildren) {
+  const sheets = usePresentedSheets();
+  return (
+    <>
+      {children}
+      {sheets.map(({ id, content }) => (
+        <View key={id}>{content}</View>
+      ))}
+    </>
+  );
+}
+
 export function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
+  const id = useId();
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
     present: () => setIsPresented(true),
@@ -37,8 +58,13 @@ export function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
       setIsPresented(false);
       onDismiss();
     }
-    dismissCallbacks.add(dismiss);
-    return () => void dismissCallbacks.delete(dismiss);
-  }, [isPresented, onDismiss]);
-  return isPresented ? children : null;
+    const sheet = { id, content: children, dismiss };
+    usePresentedSheets.setState((sheets) => [...sheets, sheet], true);
+    return () =>
+      usePresentedSheets.setState(
+        (sheets) => sheets.filter((other) => other !== sheet),
+        true,
+      );
+  }, [id, isPresented, children, onDismiss]);
+  return null;
 }

@@ -15,5 +15,11 @@ jest.mock(
 jest.mock("@gorhom/bottom-sheet", () =>
   jest.requireActual("./bottomSheetStandIn"),
 );
+// Metro bundles the source; the published build's worklets do not run.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual(
+    "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  ),
+);
 
 setUpTests();

@@ -1,0 +1,45 @@
+import * as Location from "expo-location";
+
+import { createDeviceLocation } from "./deviceLocation";
+
+jest.mock("expo-location", () => ({
+  Accuracy: { Balanced: 3 },
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+const nativeLocation = jest.mocked(Location);
+const location = createDeviceLocation();
+
+test("converts the last known position", async () => {
+  nativeLocation.getLastKnownPositionAsync.mockResolvedValue({
+    coords: { latitude: 43.1, longitude: -79.2 },
+  } as Location.LocationObject);
+  expect(await location.getLastKnownPosition()).toEqual({
+    lat: 43.1,
+    lng: -79.2,
+  });
+});
+
+test("has no position when location services are off", async () => {
+  nativeLocation.getCurrentPositionAsync.mockRejectedValue(
+    new Error("Disabled"),
+  );
+  expect(await location.getCurrentPosition()).toBeNull();
+});
+
+test("stops waiting for a fix that never arrives", async () => {
+  jest.useFakeTimers();
+  nativeLocation.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  const position = location.getCurrentPosition();
+  await jest.runOnlyPendingTimersAsync();
+  expect(await position).toBeNull();
+});
+
+test("counts an unreadable permission as denied", async () => {
+  nativeLocation.getForegroundPermissionsAsync.mockRejectedValue(
+    new Error("Failed"),
+  );
+  expect(await location.getPermission()).toBe("denied");
+});
