@@ -31,7 +31,7 @@ export function startAisConnection(options: AisConnectionOptions) {
   const timeouts = { ...DEFAULT_TIMEOUTS, ...options.timeouts };
   const logger = options.logger.child({ aisAddress: address });
   let reconnectDelayMs = timeouts.minReconnectDelayMs;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
   let activeSocket = openSocket();
 
