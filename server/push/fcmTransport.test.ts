@@ -81,6 +81,13 @@ test.each(["reset", "hang"] as const)("a %s is transient", async (fault) => {
   expect((await sendAlert()).outcome).toBe("transient_failure");
 });
 
+test("a request that waited too long behind others is not sent", async () => {
+  fcm.setFault(() => "hang");
+  const results = await Promise.all(Array.from({ length: 300 }, sendAlert));
+
+  expect(results.at(-1)).toMatchObject({ reason: "queue_timeout" });
+});
+
 describe("access token", () => {
   test("concurrent and later requests share one", async () => {
     await Promise.all([sendAlert(), sendAlert()]);

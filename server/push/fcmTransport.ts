@@ -3,6 +3,7 @@ import { Agent as HttpsAgent } from "node:https";
 
 import { MINUTE_MS, SECOND_MS } from "@bascule/domain/time/durations";
 import axios, { isAxiosError, type AxiosResponse } from "axios";
+import pLimit from "p-limit";
 import { z } from "zod";
 
 import { createAccessTokenCache, readServiceAccount } from "./fcmAccessToken";
@@ -15,10 +16,16 @@ import {
 } from "./pushTransport";
 
 /** FCM takes one request per device, so concurrency sets the throughput. */
-const AGENT_OPTIONS = { keepAlive: true, maxSockets: 100 };
+const MAX_CONCURRENT_REQUESTS = 100;
 
 /** The delay after status 429 without a `Retry-After` header. */
 const DEFAULT_THROTTLE_DELAY_MS = MINUTE_MS;
+
+const QUEUE_TIMEOUT_RESULT: PushResult = {
+  outcome: "transient_failure",
+  reason: "queue_timeout",
+  retryAfterMs: 0,
+};
 
 const errorBodySchema = z.object({
   error: z.object({
@@ -66,8 +73,9 @@ export function createFcmTransport({
 }: FcmConfiguration): PushTransport {
   const account = readServiceAccount(serviceAccountFile);
   const accessTokens = createAccessTokenCache(account);
-  const httpAgent = new HttpAgent(AGENT_OPTIONS);
-  const httpsAgent = new HttpsAgent(AGENT_OPTIONS);
+  const limitConcurrency = pLimit(MAX_CONCURRENT_REQUESTS);
+  const httpAgent = new HttpAgent({ keepAlive: true });
+  const httpsAgent = new HttpsAgent({ keepAlive: true });
   const client = axios.create({
     baseURL: baseUrl,
     httpAgent,
@@ -91,8 +99,16 @@ export function createFcmTransport({
   }
 
   return {
-    send: (token, message) =>
-      postMessage(buildFcmMessage(token, message)).catch(classifyError),
+    send(token, message) {
+      // The wait has its own timeout. A shared one would cancel requests that
+      // FCM is about to deliver, and their retries would be duplicates.
+      const waitDeadlineMs = performance.now() + PUSH_TIMEOUT_MS;
+      return limitConcurrency(() =>
+        performance.now() > waitDeadlineMs
+          ? QUEUE_TIMEOUT_RESULT
+          : postMessage(buildFcmMessage(token, message)).catch(classifyError),
+      );
+    },
     async close() {
       httpAgent.destroy();
       httpsAgent.destroy();
