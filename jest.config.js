@@ -18,8 +18,8 @@ function createNodeProject(displayName, testMatch) {
       "\\.[jt]s$": ["babel-jest", NODE_BABEL_OPTIONS],
       "\\.tsx$": "babel-jest",
     },
-    // These dependencies are published as ES modules only.
-    transformIgnorePatterns: ["/node_modules/(?!(jose|supercluster|kdbush)/)"],
+    // jose is published as an ES module only.
+    transformIgnorePatterns: ["/node_modules/(?!jose/)"],
   };
 }
 
@@ -37,7 +37,7 @@ function createAppProject(platform) {
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/dev/testing/setUpAppTests.ts"],
     transformIgnorePatterns: [
-      "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@maplibre|standard-navigation|supercluster|kdbush))",
+      "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@maplibre|standard-navigation))",
     ],
   };
 }
@@ -52,6 +52,10 @@ module.exports = {
     createNodeProject("native", [
       "<rootDir>/{modules,plugins,widgets}/**/*.test.{ts,tsx}",
     ]),
-    createNodeProject("e2e", ["<rootDir>/e2e/**/*.test.ts"]),
+    {
+      ...createNodeProject("e2e", ["<rootDir>/e2e/**/*.test.ts"]),
+      globalSetup: "<rootDir>/e2e/support/globalSetup.ts",
+      globalTeardown: "<rootDir>/e2e/support/globalTeardown.ts",
+    },
   ],
 };

@@ -109,6 +109,13 @@ describe("refresh without a reading", () => {
     expect(transition).toEqual({ from: "open", to: "closing_soon" });
   });
 
+  test("does not end a warning", () => {
+    const { state } = applyReadings([0, OPEN, VESSEL_WARNING]);
+    expect(
+      refreshBridgeState(state, buildStatusContext(1)).state.bridge.status,
+    ).toBe("closing_soon");
+  });
+
   test("leaves a stale bridge unchanged", () => {
     const { state } = applyReadings([0, OPEN]);
     expect(

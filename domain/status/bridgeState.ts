@@ -215,11 +215,13 @@ export function refreshBridgeState(
   context: StatusContext,
 ): StatusUpdate {
   const { lastRead } = state;
+  const noUpdate = { state, transition: null, endedClosure: null };
   if (
     lastRead === null ||
     context.nowMs - lastRead.readAtMs > STATUS_MAX_AGE_MS
-  ) {
-    return { state, transition: null, endedClosure: null };
-  }
-  return advanceState(state, lastRead, context);
+  )
+    return noUpdate;
+  const update = advanceState(state, lastRead, context);
+  // The lift can have started since `lastRead`, so only a new reading ends a warning.
+  return update.transition?.to === "open" ? noUpdate : update;
 }
