@@ -121,8 +121,6 @@ export function HomeScreenWidget(
   }
 
   function renderBridge(row: WidgetRow) {
-    const hasExtraLine =
-      row.footnote !== undefined || row.qualifier !== undefined;
     return (
       <VStack
         alignment="leading"
@@ -141,13 +139,7 @@ export function HomeScreenWidget(
           spacing={3}
           modifiers={[padding({ top: 4 })]}
         >
-          {renderText(
-            row.name,
-            17,
-            "semibold",
-            primaryColor,
-            hasExtraLine ? 1 : 2,
-          )}
+          {renderText(row.name, 17, "semibold", primaryColor)}
           {content.nearestLabel === undefined ? null : (
             <Image
               systemName="location.fill"

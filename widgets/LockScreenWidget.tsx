@@ -90,13 +90,13 @@ export function LockScreenWidget(
   }
 
   if (widgetFamily === "accessoryInline") {
-    // The system cuts the end of the line, so the name comes last.
+    // The line shares its width with the date, which leaves no room for the name.
     const phrases = staleText
-      ? [row?.statusLabel, staleText, title]
-      : [row?.summary, title];
+      ? [row?.statusLabel, staleText]
+      : [row?.summary ?? title];
     return (
       <Label
-        title={phrases.filter(Boolean).join(SEPARATOR)}
+        title={phrases.join(SEPARATOR)}
         systemImage={symbolName}
         modifiers={[lineLimit(1), ...rootModifiers]}
       />

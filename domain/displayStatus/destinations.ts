@@ -1,8 +1,8 @@
+import type { CatalogBridge } from "../catalog/bridges";
 import { REFERENCE_DATA } from "../catalog/referenceData";
 import { convertToRadians } from "../geography/distance";
 import { selectApproach } from "../navigation/approach";
 import { buildNavigationUrl } from "../navigation/navigationUrls";
-import type { CatalogBridge } from "../catalog/bridges";
 import type { Coordinates } from "../schemas/common";
 import type { DisplayDestination } from "./displayStatusSchema";
 

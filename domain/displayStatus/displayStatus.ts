@@ -1,9 +1,15 @@
 import { CATALOG_BRIDGES } from "../catalog/bridges";
 import { FIXED_CROSSINGS } from "../catalog/fixedCrossings";
 import { getStaleTimeMs } from "../display/freshness";
-import { PALETTES, STATUS_SYMBOL_NAMES } from "../display/palette";
-import type { Palette } from "../display/palette";
+import {
+  PALETTES,
+  STATUS_SYMBOL_NAMES,
+  type Palette,
+} from "../display/palette";
+import { BRIDGE_LIST_MESSAGES } from "../messages/bridgeListMessages";
+import { CROSSING_MESSAGES } from "../messages/crossingMessages";
 import { DISPLAY_MESSAGES } from "../messages/displayMessages";
+import { NAVIGATION_MESSAGES } from "../messages/navigationMessages";
 import { STATUS_MESSAGES } from "../messages/statusMessages";
 import {
   APP_SCHEME,
@@ -37,16 +43,18 @@ function buildPalette(palette: Palette): DisplayPalette {
 }
 
 function buildLabels(locale: Locale, updatedAtMs: number): DisplayLabels {
-  const { widget, car, nothingWithin, offline } = DISPLAY_MESSAGES[locale];
+  const { widget, car, nothingWithin } = DISPLAY_MESSAGES[locale];
+  const { offlineBanner } = BRIDGE_LIST_MESSAGES[locale];
   return {
     widget,
     car: {
       ...car,
+      navigate: NAVIGATION_MESSAGES[locale].navigate,
       nothingNearby: {
         km: nothingWithin(NEARBY_RADIUS_LABELS.km),
         mi: nothingWithin(NEARBY_RADIUS_LABELS.mi),
       },
-      offline: buildTimedText(updatedAtMs, "date_and_time", offline),
+      offline: buildTimedText(updatedAtMs, "date_and_time", offlineBanner),
     },
   };
 }
@@ -76,7 +84,7 @@ function buildFixedCrossings(locale: Locale): DisplayCrossing[] {
     name: names[locale],
     lat,
     lng,
-    note: DISPLAY_MESSAGES[locale].neverLifts,
+    note: CROSSING_MESSAGES[locale].neverLifts,
     destinations: [buildDestination({ lat, lng })],
   }));
 }

@@ -31,7 +31,6 @@ const en = {
   car: {
     listTitle: "Bridges",
     mapTitle: "Map",
-    navigate: "Navigate",
     status: "Status",
     distance: "Distance",
     otherCrossing: "Other crossing",
@@ -47,8 +46,6 @@ const en = {
     },
   },
   nothingWithin: (distance: string) => `No bridges within ${distance}`,
-  offline: (time: string) => `Offline – last update ${time}`,
-  neverLifts: "Never lifts",
 };
 
 type DisplayMessages = typeof en;
@@ -75,15 +72,14 @@ const fr: DisplayMessages = {
       message: "Touchez pour trouver le pont le plus proche.",
     },
     noFollows: {
-      title: "Aucun pont suivi",
-      message: "Touchez l’étoile d’un pont dans Bascule pour le voir ici.",
+      title: "Aucun pont favori",
+      message: "Ajoutez un pont aux favoris dans Bascule.",
     },
   },
 
   car: {
     listTitle: "Ponts",
     mapTitle: "Carte",
-    navigate: "Itinéraire",
     status: "État",
     distance: "Distance",
     otherCrossing: "Autre passage",
@@ -99,8 +95,6 @@ const fr: DisplayMessages = {
     },
   },
   nothingWithin: (distance) => `Aucun pont à moins de ${distance}`,
-  offline: (time) => `Hors ligne – dernière mise à jour\u00A0: ${time}`,
-  neverLifts: "Ne se lève jamais",
 };
 
 const es: DisplayMessages = {
@@ -125,15 +119,14 @@ const es: DisplayMessages = {
       message: "Toca para buscar el puente más cercano.",
     },
     noFollows: {
-      title: "No sigues ningún puente",
-      message: "Marca un puente con la estrella en Bascule para verlo aquí.",
+      title: "Sin puentes favoritos",
+      message: "Añade un puente a favoritos en Bascule.",
     },
   },
 
   car: {
     listTitle: "Puentes",
     mapTitle: "Mapa",
-    navigate: "Cómo llegar",
     status: "Estado",
     distance: "Distancia",
     otherCrossing: "Otro cruce",
@@ -149,8 +142,6 @@ const es: DisplayMessages = {
     },
   },
   nothingWithin: (distance) => `No hay puentes a menos de ${distance}`,
-  offline: (time) => `Sin conexión – última actualización: ${time}`,
-  neverLifts: "Nunca se levanta",
 };
 
 export const DISPLAY_MESSAGES: Localized<DisplayMessages> = { en, fr, es };

@@ -28,8 +28,8 @@ export const WIDGET_MESSAGES = {
   },
   followsName: {
     en: "Followed bridges",
-    fr: "Ponts suivis",
-    es: "Puentes que sigues",
+    fr: "Ponts favoris",
+    es: "Puentes favoritos",
   },
   followsDescription: {
     en: "See up to three of the bridges that you starred.",

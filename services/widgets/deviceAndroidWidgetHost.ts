@@ -39,9 +39,7 @@ export async function readWidgetLocale(): Promise<Locale> {
   return settings?.locale ?? resolveLocale("system", languageCodes);
 }
 
-export async function readSelection(
-  widgetId: number,
-): Promise<WidgetSelection> {
+async function readSelection(widgetId: number): Promise<WidgetSelection> {
   const selection = await androidDisplayStore.openSelection(widgetId).read();
   return selection ?? NEAREST_SELECTION;
 }

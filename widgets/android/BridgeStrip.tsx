@@ -35,7 +35,7 @@ export function BridgeStrip(props: BridgeStripProps) {
         flexDirection: "row",
         alignItems: "center",
         flexGap: hasAnswerColumn ? 8 : 6,
-        paddingHorizontal: hasAnswerColumn ? 12 : 8,
+        paddingHorizontal: 12,
         ...style,
       }}
     >

@@ -76,6 +76,7 @@ function WidgetLayout({ content, palette, width, height }: LayoutProps) {
           style={{
             height: 0,
             flex: 1,
+            paddingHorizontal: hasAnswerColumn ? 12 : 6,
             borderRadius: WIDGET_RADIUS - LIST_PADDING,
             backgroundColor: toHexColor(
               row.status === "open"
