@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { AppText } from "@/components/AppText";
@@ -10,14 +10,17 @@ import { useTheme } from "@/hooks/useTheme";
 export type SwipeToDeleteProps = {
   label: string;
   onDelete: () => void;
-  /** An opaque row. It must also offer deletion as an accessibility action. */
-  children: ReactNode;
+  /**
+   * Returns an opaque row, which ignores presses while `isSwiped` and also
+   * offers deletion as an accessibility action.
+   */
+  renderRow: (isSwiped: boolean) => ReactNode;
 };
 
 export function SwipeToDelete({
   label,
   onDelete,
-  children,
+  renderRow,
 }: SwipeToDeleteProps) {
   const { fill, onFill } = useTheme().status.closed;
   const [isOpen, setIsOpen] = useState(false);
@@ -51,14 +54,12 @@ export function SwipeToDelete({
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      {/* The release that ends a swipe must not press the row. */}
-      <View style={isOpen && styles.inert}>{children}</View>
+      {renderRow(isOpen)}
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  inert: { pointerEvents: "none" },
   button: {
     minWidth: 88,
     alignItems: "center",

@@ -43,42 +43,51 @@ export function SubscriptionRow({
     toast.showSuccess(messages.deleted(bridgeName));
   }
 
+  function renderRow(isSwiped: boolean) {
+    return (
+      <ListRow
+        title={bridgeName}
+        subtitle={
+          <>
+            {enabled
+              ? formatSubscriptionOptions(options, timeFormat)
+              : messages.paused}
+            {isPending && "\n"}
+            {isPending && (
+              <AppText
+                variant="secondary"
+                weight="semibold"
+                color={theme.status.closing_soon.text}
+              >
+                {messages.pending}
+              </AppText>
+            )}
+          </>
+        }
+        hasChevron
+        disabled={isSwiped}
+        control={
+          <SwitchControl
+            label={messages.alertsFor(bridgeName)}
+            isOn={enabled}
+            onChange={setIsEnabled}
+          />
+        }
+        accessibilityHint={messages.optionsHint}
+        accessibilityActions={[{ name: "delete", label: messages.delete }]}
+        onAccessibilityAction={deleteSubscription}
+        onPress={() => setIsEditing(true)}
+      />
+    );
+  }
+
   return (
     <>
-      <SwipeToDelete label={messages.delete} onDelete={deleteSubscription}>
-        <ListRow
-          title={bridgeName}
-          subtitle={
-            <>
-              {enabled
-                ? formatSubscriptionOptions(options, timeFormat)
-                : messages.paused}
-              {isPending && "\n"}
-              {isPending && (
-                <AppText
-                  variant="secondary"
-                  weight="semibold"
-                  color={theme.status.closing_soon.text}
-                >
-                  {messages.pending}
-                </AppText>
-              )}
-            </>
-          }
-          hasChevron
-          control={
-            <SwitchControl
-              label={messages.alertsFor(bridgeName)}
-              isOn={enabled}
-              onChange={setIsEnabled}
-            />
-          }
-          accessibilityHint={messages.optionsHint}
-          accessibilityActions={[{ name: "delete", label: messages.delete }]}
-          onAccessibilityAction={deleteSubscription}
-          onPress={() => setIsEditing(true)}
-        />
-      </SwipeToDelete>
+      <SwipeToDelete
+        label={messages.delete}
+        onDelete={deleteSubscription}
+        renderRow={renderRow}
+      />
       <AlertOptionsSheet
         subscription={subscription}
         isVisible={isEditing}

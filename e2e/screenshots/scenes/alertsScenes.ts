@@ -135,7 +135,12 @@ function pressFollowLive({ page, locale }: SceneSession) {
 function openSheet(press: (session: SceneSession) => Promise<void>) {
   return async (session: SceneSession) => {
     await press(session);
-    await session.page.getByRole("dialog").waitFor();
+    // A trial click waits until its target has stopped moving.
+    await session.page
+      .getByRole("dialog")
+      .getByRole("heading")
+      .first()
+      .click({ trial: true });
   };
 }
 

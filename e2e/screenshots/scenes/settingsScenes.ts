@@ -4,6 +4,8 @@ import { platformSchema } from "@bascule/domain/schemas/install";
 
 import type { Scene, SceneSession } from "../scene";
 
+const TOAST_DURATION_MS = 5000;
+
 type Label =
   "language" | "navigationApp" | "units" | "clearData" | "clearConfirm";
 
@@ -44,6 +46,9 @@ export const SCENES: Scene[] = [
       await session.page.getByRole("dialog").waitFor();
       await session.updateDevice({ isOnline: false });
       await pressButton(session, "clearConfirm");
+      const { cleared } = SETTINGS_MESSAGES[session.locale];
+      await session.page.getByText(cleared).waitFor();
+      await session.page.clock.fastForward(TOAST_DURATION_MS);
     },
   },
   { name: "settings-about", path: "/about", screenHeight: 1300 },
