@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import {
   platformSchema,
   type DevicePlatform,
@@ -12,6 +14,8 @@ export const BATCH_SIZE = 500;
 
 /** A batch with this many transient failures and no other result is an outage. */
 const OUTAGE_FAILURE_COUNT = 100;
+
+const REQUESTS_PER_TICK = 25;
 
 const SMALLEST_UUID = "00000000-0000-0000-0000-000000000000";
 
@@ -66,6 +70,20 @@ function isOutage(results: readonly PushResult[]): boolean {
   );
 }
 
+async function attemptPushes<Push extends OutgoingPush>(
+  transport: PushTransport,
+  pushes: readonly Push[],
+): Promise<AttemptedPush<Push>[]> {
+  const attempts: Promise<AttemptedPush<Push>>[] = [];
+  for (const push of pushes) {
+    const attempt = transport.send(push.token, push.message);
+    attempts.push(attempt.then((result) => ({ ...push, result })));
+    // Lets the first requests leave, and lets the server answer its clients.
+    if (attempts.length % REQUESTS_PER_TICK === 0) await setImmediate();
+  }
+  return Promise.all(attempts);
+}
+
 async function sendBatch<Row, Push extends OutgoingPush>(
   context: PushContext,
   transport: PushTransport,
@@ -74,12 +92,7 @@ async function sendBatch<Row, Push extends OutgoingPush>(
 ): Promise<PushResult[]> {
   const pushes = await steps.preparePushes(rows);
   if (pushes.length === 0) return [];
-  const attemptedPushes = await Promise.all(
-    pushes.map(async (push) => ({
-      ...push,
-      result: await transport.send(push.token, push.message),
-    })),
-  );
+  const attemptedPushes = await attemptPushes(transport, pushes);
   await steps.recordResults(attemptedPushes);
   await deleteInvalidTokens(
     context.database,
