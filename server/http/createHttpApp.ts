@@ -21,6 +21,7 @@ import { RequestError } from "./requestError";
 export const MAX_BODY_BYTES = 16 * 1024;
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 const RATE_LIMIT_ADDRESS_COUNT = 50_000;
 
 export type HttpOptions = {
@@ -71,6 +72,10 @@ export async function createHttpApp(
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    http: {
+      headersTimeout: REQUEST_TIMEOUT_MS,
+      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    },
     frameworkErrors: sendError,
     // Requests that arrive during shutdown are served, with `Connection: close`.
     return503OnClosing: false,
