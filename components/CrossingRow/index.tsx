@@ -16,6 +16,7 @@ import { StatusSymbol } from "@/components/StatusSymbol";
 import { RADII } from "@/constants/theme";
 import { useLocale } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
+import { PHRASE_SEPARATOR } from "@/utils/joinPhrases";
 
 export type CrossingRowProps = {
   crossing: OtherCrossing;
@@ -81,7 +82,7 @@ export function CrossingRow({
               {statusLabel}
             </AppText>
           )}
-          {`\u00A0· ${locationText}`}
+          {`${PHRASE_SEPARATOR}${locationText}`}
           {crossing.hasSameVessel && (
             <AppText
               variant="secondary"

@@ -1,3 +1,4 @@
+import { capitalizeText } from "../display/capitalizeText";
 import { formatDistance, formatSpeed } from "../display/distanceText";
 import { formatElapsedTime } from "../display/durationText";
 import { getDistanceMeters } from "../geography/distance";
@@ -36,10 +37,6 @@ function isStopped({ speedKn }: Vessel): boolean {
   return speedKn !== null && speedKn <= MAX_STOPPED_SPEED_KN;
 }
 
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 function buildSpeedFact(
   vessel: Vessel,
   units: Units,
@@ -65,7 +62,9 @@ function buildHeadingFact({ headingDeg }: Vessel, locale: Locale): VesselFact {
   if (headingDeg === null) return { label, value: null, detail: null };
   return {
     label,
-    value: capitalize(COMPASS_MESSAGES[locale][getCompassPoint(headingDeg)]),
+    value: capitalizeText(
+      COMPASS_MESSAGES[locale][getCompassPoint(headingDeg)],
+    ),
     detail: `${Math.round(headingDeg) % 360}°`,
   };
 }
@@ -142,5 +141,5 @@ export function formatVesselSummary(
       : messages.noRecentPosition;
   return vessel?.type
     ? `${messages.types[vessel.type]} · ${positionText}`
-    : capitalize(positionText);
+    : capitalizeText(positionText);
 }

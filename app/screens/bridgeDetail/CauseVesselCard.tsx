@@ -2,7 +2,7 @@ import {
   formatVesselSummary,
   getVesselName,
 } from "@bascule/domain/map/vesselText";
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { getCauseMmsi } from "@/app/shared/map/vesselSelectors";
@@ -31,10 +31,8 @@ export function CauseVesselCard({ bridgeId }: { bridgeId: string }) {
 
   function showBridge(selectedBridgeId: string) {
     if (selectedBridgeId === bridgeId) return;
-    navigation.navigate(
-      "BridgeDetail",
-      { bridgeId: selectedBridgeId },
-      { pop: true },
+    navigation.dispatch(
+      StackActions.push("BridgeDetail", { bridgeId: selectedBridgeId }),
     );
   }
 

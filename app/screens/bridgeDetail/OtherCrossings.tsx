@@ -3,7 +3,7 @@ import { getVisibleStatus } from "@bascule/domain/display/freshness";
 import { CROSSING_MESSAGES } from "@bascule/domain/messages/crossingMessages";
 import { listBridgesAhead } from "@bascule/domain/vessels/bridgesAhead";
 import { isVesselVisible } from "@bascule/domain/vessels/vesselExpiry";
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 
 import { getCauseMmsi } from "@/app/shared/map/vesselSelectors";
 import { CrossingRow } from "@/components/CrossingRow";
@@ -82,10 +82,8 @@ export function OtherCrossings({ bridgeId }: { bridgeId: string }) {
               origin={bridge}
               units={units}
               onShowDetail={() =>
-                navigation.navigate(
-                  "BridgeDetail",
-                  { bridgeId: crossing.id },
-                  { pop: true },
+                navigation.dispatch(
+                  StackActions.push("BridgeDetail", { bridgeId: crossing.id }),
                 )
               }
               onNavigate={() => openSheet(crossing)}

@@ -15,6 +15,7 @@ import { VesselFacts } from "@/components/VesselFacts";
 import { useFeed, useNowMs } from "@/context/FeedContext";
 import { usePreferences } from "@/context/PreferencesContext";
 import { useLocale, useMessages, useTimeFormat } from "@/hooks/useMessages";
+import { joinPhrases } from "@/utils/joinPhrases";
 
 type VesselSheetProps = {
   mmsi: string;
@@ -58,7 +59,10 @@ function ApproachedBridge({ vessel, onSelectBridge }: ApproachedBridgeProps) {
   const distance = formatDistance(approach.distanceMeters, units, locale);
   return (
     <Section
-      title={`${messages.approaching} · ${messages.distanceAhead(distance)}`}
+      title={joinPhrases([
+        messages.approaching,
+        messages.distanceAhead(distance),
+      ])}
     >
       <BridgeRow
         bridge={bridge}
@@ -95,7 +99,7 @@ export function VesselSheet({
     <Sheet
       isVisible={isVisible}
       title={getVesselName(vessel, timeFormat.locale)}
-      subtitle={`${typeName} · MMSI\u00A0${mmsi}`}
+      subtitle={joinPhrases([typeName, `MMSI\u00A0${mmsi}`])}
       onClose={onClose}
     >
       {!isInCoverage && (

@@ -13,9 +13,20 @@ import {
 } from "@/dev/builders/domainBuilders";
 import { buildVesselClosure } from "@/dev/builders/trafficBuilders";
 import type { DeviceState } from "@/dev/standIns/simulatedDevice";
-import type { Scene } from "@/e2e/screenshots/scene";
+import type { Scene, SceneSession } from "@/e2e/screenshots/scene";
+import { waitForMap } from "@/e2e/support/waitForMap";
 
 const CARLTON_PATH = "/bridge/carlton-st";
+
+async function openSheet(
+  session: SceneSession,
+  buttonName: string | RegExp,
+): Promise<void> {
+  // Drawing the map in software would delay the sheet's animation.
+  await waitForMap(session);
+  await session.page.getByRole("button", { name: buttonName }).click();
+  await session.page.getByRole("dialog").waitFor();
+}
 
 function buildDetailScene(
   name: string,
@@ -27,8 +38,7 @@ function buildDetailScene(
     path: `/bridge/${bridgeId}`,
     snapshot,
     screenHeight: 1400,
-    prepare: ({ page }) =>
-      page.locator('[data-testid="browser-map"][aria-busy="false"]').waitFor(),
+    prepare: waitForMap,
   };
 }
 
@@ -37,13 +47,13 @@ function buildVesselScene(name: string, vessel: Partial<Vessel>): Scene {
     name: `vessel-${name}`,
     path: CARLTON_PATH,
     snapshot: buildSnapshot(buildVesselClosure(vessel)),
-    async prepare({ page, locale }) {
-      const vesselName =
+    prepare: (session) =>
+      openSheet(
+        session,
         vessel.name === null
-          ? VESSEL_MESSAGES[locale].unnamed
-          : "Northern Lark";
-      await page.getByRole("button", { name: vesselName }).click();
-    },
+          ? VESSEL_MESSAGES[session.locale].unnamed
+          : /Northern Lark/,
+      ),
   };
 }
 
@@ -62,13 +72,11 @@ function buildNavigationScene(
         state: { ...DEFAULT_PREFERENCES, navApp },
       },
     },
-    prepare: ({ page, locale }) =>
-      page
-        .getByRole("button", {
-          name: NAVIGATION_MESSAGES[locale].navigate,
-          exact: true,
-        })
-        .click(),
+    prepare: (session) =>
+      openSheet(
+        session,
+        new RegExp(`^${NAVIGATION_MESSAGES[session.locale].navigate}$`),
+      ),
   };
 }
 

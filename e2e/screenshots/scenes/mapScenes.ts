@@ -11,6 +11,7 @@ import {
   getTestInstant,
 } from "@/dev/builders/domainBuilders";
 import type { Scene, SceneSession } from "@/e2e/screenshots/scene";
+import { waitForMap } from "@/e2e/support/waitForMap";
 
 const VANCOUVER = { lat: 49.28, lng: -123.12 };
 
@@ -70,12 +71,6 @@ const SNAPSHOT = buildSnapshot({
     }),
   ],
 });
-
-async function waitForMap({ page }: SceneSession): Promise<void> {
-  await page
-    .locator('[data-testid="browser-map"][aria-busy="false"]')
-    .waitFor();
-}
 
 async function pressButton(session: SceneSession, name: string): Promise<void> {
   await waitForMap(session);
