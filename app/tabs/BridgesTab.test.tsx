@@ -162,13 +162,15 @@ describe("old data", () => {
 
   test("in one region names that region", async () => {
     await renderApp({ snapshot: { bridges: stalePortColborne } });
-    expect(screen.getByText(/^Port Colborne: may be out/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Port Colborne: no update since/),
+    ).toBeOnTheScreen();
   });
 
   test("in one region has no banner on another region's tab", async () => {
     await renderApp({ snapshot: { bridges: stalePortColborne } });
     await pressControl("Kahnawake", "tab");
-    expect(screen.queryByText(/out of date/)).toBeNull();
+    expect(screen.queryByRole("alert")).toBeNull();
   });
 
   test("is not called live, although the connection is open", async () => {

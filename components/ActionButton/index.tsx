@@ -17,6 +17,7 @@ import {
   RADII,
   SPACING,
 } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 
 type Variant = "primary" | "outlined" | "selected" | "destructive";
@@ -32,6 +33,7 @@ export type ActionButtonProps = Omit<PressableProps, "style" | "children"> & {
 };
 
 const ICON_SIZE = 18;
+const LARGE_TEXT_ICON_SIZE = 26;
 
 function getVariantColors(theme: Palette, variant: Variant) {
   const { fill, onFill } = theme.status.closed;
@@ -61,6 +63,7 @@ export function ActionButton({
   ...pressableProps
 }: ActionButtonProps) {
   const { fill, border, text } = getVariantColors(useTheme(), variant);
+  const iconSize = useIsLargeText() ? LARGE_TEXT_ICON_SIZE : ICON_SIZE;
   return (
     <Pressable
       role="button"
@@ -77,9 +80,12 @@ export function ActionButton({
       {...pressableProps}
     >
       {isLoading ? (
-        <ActivityIndicator color={text} style={styles.spinner} />
+        <ActivityIndicator
+          color={text}
+          style={{ width: iconSize, height: iconSize }}
+        />
       ) : (
-        icon && <Icon name={icon} size={ICON_SIZE} color={text} />
+        icon && <Icon name={icon} size={iconSize} color={text} />
       )}
       <AppText variant="button" color={text} style={styles.label}>
         {label}
@@ -101,6 +107,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     borderWidth: BORDER_WIDTH,
   },
-  spinner: { width: ICON_SIZE, height: ICON_SIZE },
   label: { flexShrink: 1, textAlign: "center" },
 });

@@ -16,9 +16,10 @@ import { PRESSED_OPACITY, SPACING } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/useFontScale";
 import { useMessages, useTimeFormat } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
-import { joinPhrases, PHRASE_SEPARATOR } from "@/utils/joinPhrases";
+import { joinPhrases } from "@/utils/joinPhrases";
 
 import { RowHeadline } from "./RowHeadline";
+import { StatusLine } from "./StatusLine";
 
 export type BridgeRowProps = {
   bridge: Bridge;
@@ -76,22 +77,15 @@ export function BridgeRow({
         <StatusSymbol status={display.status} size={SYMBOL_SIZE} />
         <View style={styles.text}>
           <AppText variant="rowTitle">{name}</AppText>
-          <AppText variant="secondary" tone="secondary">
-            <AppText
-              variant="secondary"
-              weight="semibold"
-              color={statusColors.text}
-            >
-              {joinPhrases([text.statusLabel, text.qualifier])}
-            </AppText>
-            {text.ageText !== null && `${PHRASE_SEPARATOR}${text.ageText}`}
-          </AppText>
+          <StatusLine text={text} color={statusColors.text} />
           {note !== "" && (
             <AppText variant="secondary" tone="secondary">
               {note}
             </AppText>
           )}
-          {isHeadlineBelow && headline}
+          {isHeadlineBelow && headline && (
+            <View style={styles.headlineBelow}>{headline}</View>
+          )}
         </View>
         {headline && !isHeadlineBelow ? (
           headline
@@ -112,5 +106,6 @@ const styles = StyleSheet.create({
   row: { gap: 10, paddingHorizontal: 14, paddingVertical: SPACING.md },
   columns: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1, gap: 1 },
+  headlineBelow: { marginTop: SPACING.xxs },
   progress: { marginStart: SYMBOL_SIZE + SPACING.md },
 });

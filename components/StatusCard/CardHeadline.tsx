@@ -1,4 +1,5 @@
 import type { Headline } from "@bascule/domain/display/bridgeText";
+import { capitalizeText } from "@bascule/domain/display/capitalizeText";
 import { BRIDGE_DETAIL_MESSAGES } from "@bascule/domain/messages/bridgeDetailMessages";
 import { StyleSheet, View } from "react-native";
 
@@ -6,7 +7,6 @@ import { AppText } from "@/components/AppText";
 import { SPACING, type TextVariant } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/useFontScale";
 import { useMessages } from "@/hooks/useMessages";
-import { capitalizeText } from "@/utils/capitalizeText";
 
 export type CardHeadlineProps = {
   headline: Headline;
@@ -60,6 +60,7 @@ export function CardHeadline({ headline, clockTime }: CardHeadlineProps) {
 const styles = StyleSheet.create({
   columns: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "flex-end",
     justifyContent: "space-between",
     gap: SPACING.sm,

@@ -6,6 +6,7 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { RADII, SPACING } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useFontScale";
 import { useMessages, useTimeFormat } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
 import { applyOpacity } from "@/utils/applyOpacity";
@@ -24,6 +25,7 @@ export function RangeBar({ timeline }: { timeline: ClosureTimeline }) {
   const timeFormat = useTimeFormat();
   const { closedAt } = useMessages(BRIDGE_DETAIL_MESSAGES);
   const { usualRange } = useMessages(STATUS_MESSAGES);
+  const isLargeText = useIsLargeText();
   const { fill } = theme.status.closed;
   const start = formatClockTime(timeline.startedAtMs, timeFormat);
   const low = formatClockTime(timeline.lowAtMs, timeFormat);
@@ -67,7 +69,7 @@ export function RangeBar({ timeline }: { timeline: ClosureTimeline }) {
       </View>
       <View style={styles.labels}>
         <AppText variant="secondary" tone="secondary" isTabular>
-          {start}
+          {isLargeText ? closedAt(start) : start}
         </AppText>
         <AppText variant="secondary" weight="medium" isTabular>
           {rangeText}

@@ -2,6 +2,7 @@ import { getBridgeDisplay } from "@bascule/domain/display/bridgeDisplay";
 import { getBridgeText } from "@bascule/domain/display/bridgeText";
 import { getClosureTimeline } from "@bascule/domain/display/closureTimeline";
 import { getStatusCardText } from "@bascule/domain/display/statusCardText";
+import { capitalizeText } from "@bascule/domain/display/capitalizeText";
 import { BRIDGE_DETAIL_MESSAGES } from "@bascule/domain/messages/bridgeDetailMessages";
 import type { Bridge } from "@bascule/domain/schemas/bridge";
 import type { BridgeReference } from "@bascule/domain/schemas/referenceData";
@@ -13,7 +14,6 @@ import { StatusSymbol } from "@/components/StatusSymbol";
 import { RADII, SPACING } from "@/constants/theme";
 import { useMessages, useTimeFormat } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
-import { capitalizeText } from "@/utils/capitalizeText";
 import { joinPhrases } from "@/utils/joinPhrases";
 
 import { CardHeadline } from "./CardHeadline";

@@ -62,7 +62,7 @@ const fr: typeof en = {
   around: "vers",
   closedAt: (time) => `Fermé à ${time}`,
   estimateSource: {
-    history: "D’après les fermetures passées de ce pont",
+    history: "D’après ses fermetures passées",
     vessel: "D’après la position du navire",
     lowering: "D’après le début de la descente du pont",
   },

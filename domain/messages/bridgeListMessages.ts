@@ -10,7 +10,7 @@ const en = {
   offlineBanner: (time: string) => `Offline – last update ${time}`,
   staleBanner: (time: string) => `May be out of date – last update ${time}`,
   staleRegionsBanner: (regionNames: string, time: string) =>
-    `${regionNames}: may be out of date – last update ${time}`,
+    `${regionNames}: no update since ${time}`,
 
   offlineTitle: "You’re offline",
   offlineMessage: "Bridge status will appear as soon as you’re back online.",
@@ -36,7 +36,7 @@ const fr: typeof en = {
   staleBanner: (time) =>
     `Données en retard – dernière mise à jour\u00A0: ${time}`,
   staleRegionsBanner: (regionNames, time) =>
-    `${regionNames}\u00A0: données en retard – dernière mise à jour\u00A0: ${time}`,
+    `${regionNames}\u00A0: aucune mise à jour depuis ${time}`,
 
   offlineTitle: "Vous êtes hors ligne",
   offlineMessage: "L’état des ponts s’affichera dès le retour de la connexion.",
@@ -62,7 +62,7 @@ const es: typeof en = {
   offlineBanner: (time) => `Sin conexión – última actualización: ${time}`,
   staleBanner: (time) => `Datos con retraso – última actualización: ${time}`,
   staleRegionsBanner: (regionNames, time) =>
-    `${regionNames}: datos con retraso – última actualización: ${time}`,
+    `${regionNames}: sin actualizar (último dato: ${time})`,
 
   offlineTitle: "No tienes conexión",
   offlineMessage:

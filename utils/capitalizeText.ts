@@ -1,4 +1,0 @@
-/** Makes the first letter of `text` upper case. */
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
