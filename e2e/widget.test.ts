@@ -32,10 +32,7 @@ beforeEach(async () => {
 afterEach(() => server.stop());
 
 /** Launches the app once with a widget for `selection`, and then terminates it. */
-async function placeWidget(
-  selection: string,
-  platform: DevicePlatform = "ios",
-) {
+async function addWidget(selection: string, platform: DevicePlatform = "ios") {
   const install = await server.createInstall({ platform });
   const store = createDisplayStore(createMemoryFiles());
   const device = createSimulatedDevice({ widgetSelections: [selection] });
@@ -75,7 +72,7 @@ async function placeWidget(
 
 describe("acceptance check 10: a widget for Clarence St", () => {
   test("is red after one push when the bridge closes", async () => {
-    const widget = await placeWidget("clarence-st");
+    const widget = await addWidget("clarence-st");
 
     await server.changeStatus("closed", "clarence-st");
 
@@ -94,7 +91,7 @@ describe("acceptance check 10: a widget for Clarence St", () => {
   });
 
   test("is red on Android after one push when the bridge closes", async () => {
-    const widget = await placeWidget("clarence-st", "android");
+    const widget = await addWidget("clarence-st", "android");
 
     await server.changeStatus("closed", "clarence-st");
 
@@ -106,7 +103,7 @@ describe("acceptance check 10: a widget for Clarence St", () => {
   });
 
   test("gets a WidgetKit push when the extension has registered its own token", async () => {
-    const widget = await placeWidget("clarence-st");
+    const widget = await addWidget("clarence-st");
     const widgetToken = createPushToken();
     await widget.install.registerWidgets(["clarence-st"], widgetToken);
 
@@ -118,7 +115,7 @@ describe("acceptance check 10: a widget for Clarence St", () => {
   });
 
   test("gets no push when another bridge closes", async () => {
-    const widget = await placeWidget("clarence-st");
+    const widget = await addWidget("clarence-st");
 
     await server.changeStatus("closed", "main-st");
 
@@ -127,7 +124,7 @@ describe("acceptance check 10: a widget for Clarence St", () => {
 });
 
 test("the server never learns the bridge of a Nearest widget", async () => {
-  const widget = await placeWidget("nearest");
+  const widget = await addWidget("nearest");
 
   await server.changeStatus("closed", "clarence-st");
 

@@ -64,7 +64,7 @@ export function buildWidgetText(
   const lastDisplay = getBridgeDisplay(bridge, updatedAtMs);
   const answer = {
     ...buildStaleAnswer(lastDisplay, nowMs, locale),
-    footnote: buildTimedText(updatedAtMs, "date_and_time", asOf),
+    footnote: buildTimedText(updatedAtMs, "date", asOf),
   };
   return completeAnswer(answer, lastDisplay, locale);
 }

@@ -21,7 +21,7 @@ jest.mock("@/modules/displayStore/displayStoreModule", () => ({
   },
 }));
 
-async function publish(widgetCount: number) {
+async function publishState(widgetCount: number) {
   jest.mocked(syncWidgetRegistration).mockClear();
   jest.mocked(displayStoreModule.reloadWidgets).mockClear();
   jest.mocked(displayStoreModule.countWidgets).mockResolvedValue(widgetCount);
@@ -39,17 +39,17 @@ test("both layouts are stored as source text when the module loads", () => {
 });
 
 test("publishing reloads the timelines", async () => {
-  await publish(1);
+  await publishState(1);
   expect(displayStoreModule.reloadWidgets).toHaveBeenCalledTimes(1);
 });
 
 test("with a widget, the app leaves the registration to the extension", async () => {
-  await publish(1);
+  await publishState(1);
   expect(syncWidgetRegistration).not.toHaveBeenCalled();
 });
 
 test("without a widget, the app withdraws the registration", async () => {
-  await publish(0);
+  await publishState(0);
   expect(syncWidgetRegistration).toHaveBeenCalledWith(
     expect.anything(),
     [],
