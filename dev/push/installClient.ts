@@ -16,7 +16,7 @@ export function createInstallClient(serverUrl: string) {
   const pushToken = createPushToken();
 
   /** `path` follows "/install". */
-  function request(method: string, path: string, body?: unknown) {
+  function sendRequest(method: string, path: string, body?: unknown) {
     return fetch(`${serverUrl}/install${path}`, {
       method,
       headers: {
@@ -27,8 +27,12 @@ export function createInstallClient(serverUrl: string) {
     });
   }
 
-  async function requestOrThrow(method: string, path: string, body?: unknown) {
-    const response = await request(method, path, body);
+  async function sendRequestOrThrow(
+    method: string,
+    path: string,
+    body?: unknown,
+  ) {
+    const response = await sendRequest(method, path, body);
     const text = await response.text();
     if (response.ok) return text;
     throw new Error(`${method} /install${path}: ${response.status} ${text}`);
@@ -37,16 +41,16 @@ export function createInstallClient(serverUrl: string) {
   return {
     installId,
     pushToken,
-    request,
+    sendRequest,
     register: (registration: Partial<InstallRegistration> = {}) =>
-      requestOrThrow("PUT", "", {
+      sendRequestOrThrow("PUT", "", {
         pushToken,
         platform: "ios",
         locale: "en",
         ...registration,
       }),
     subscribe: (bridgeId: string, options: Partial<SubscriptionOptions> = {}) =>
-      requestOrThrow("PUT", `/subscriptions/${bridgeId}`, {
+      sendRequestOrThrow("PUT", `/subscriptions/${bridgeId}`, {
         includesClosingSoon: false,
         schedule: null,
         ...options,
@@ -57,13 +61,16 @@ export function createInstallClient(serverUrl: string) {
       { activityId = `activity-${bridgeId}`, token = createPushToken() } = {},
     ) {
       const body = { bridgeId, pushToken: token };
-      await requestOrThrow("PUT", `/activities/${activityId}`, body);
+      await sendRequestOrThrow("PUT", `/activities/${activityId}`, body);
       return token;
     },
     registerWidgets: (bridgeIds: string[], widgetToken: string | null = null) =>
-      requestOrThrow("PUT", "/widgets", { pushToken: widgetToken, bridgeIds }),
+      sendRequestOrThrow("PUT", "/widgets", {
+        pushToken: widgetToken,
+        bridgeIds,
+      }),
     async getAlerts() {
-      const text = await requestOrThrow("GET", "/alerts");
+      const text = await sendRequestOrThrow("GET", "/alerts");
       return alertListSchema.parse(JSON.parse(text)).alerts;
     },
   };

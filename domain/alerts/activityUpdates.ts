@@ -16,7 +16,7 @@ import { MINUTE_MS, SECOND_MS } from "../time/durations";
 export const END_LEAD_MS = 5 * SECOND_MS;
 
 /** With a 5-minute stale time, this gives a refresh about every 2 minutes. */
-export const REFRESH_LEAD_MS = 3 * MINUTE_MS;
+const REFRESH_LEAD_MS = 3 * MINUTE_MS;
 
 const WORDING_SEARCH_HORIZON_SEC = 128;
 

@@ -4,10 +4,10 @@ import type { Bridge, KnownStatus } from "../schemas/bridge";
 import { HOUR_MS, MINUTE_MS } from "../time/durations";
 
 /** Two alerts of one kind for one bridge are at least this far apart. */
-export const DEDUPLICATION_WINDOW_MS = 2 * MINUTE_MS;
+const DEDUPLICATION_WINDOW_MS = 2 * MINUTE_MS;
 
 /** An older alert is no longer news, even if it is still true. */
-export const MAX_ALERT_AGE_MS = HOUR_MS;
+const MAX_ALERT_AGE_MS = HOUR_MS;
 
 const TRUE_STATUSES: Record<AlertKind, KnownStatus[]> = {
   closed: ["closed"],

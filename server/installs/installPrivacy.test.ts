@@ -49,15 +49,15 @@ function findSecrets(text: string, secrets: string[]): string[] {
 
 describe("Clear my data", () => {
   test("no row mentions the install or its tokens", async () => {
-    const { request, secrets } = await createActiveInstall();
+    const { sendRequest, secrets } = await createActiveInstall();
     expect(findSecrets(await dumpDatabase(), secrets)).toEqual(secrets);
 
-    await request("DELETE", "");
+    await sendRequest("DELETE", "");
     expect(findSecrets(await dumpDatabase(), secrets)).toEqual([]);
   });
 
   test("a push in flight does not bring a row back", async () => {
-    const { request, secrets, pushToken } = await createActiveInstall();
+    const { sendRequest, secrets, pushToken } = await createActiveInstall();
     const unanswered = await server.createInstall();
     await unanswered.subscribe(BRIDGE_ID);
     server.apns.setFault((token) =>
@@ -65,7 +65,7 @@ describe("Clear my data", () => {
     );
     await server.commitStatus("open");
     await waitUntil(() => server.listAlerts({ pushToken }).length === 2);
-    await request("DELETE", "");
+    await sendRequest("DELETE", "");
     await server.waitForPushTasks();
 
     expect(findSecrets(await dumpDatabase(), secrets)).toEqual([]);
@@ -157,6 +157,15 @@ describe("retention", () => {
     await widgetInstall.registerWidgets([BRIDGE_ID], "widget-token");
 
     expect(await countRowsAfter("installs", 365 * DAY_MS)).toBe(2);
+  });
+
+  test("the history omits an expired alert before it is deleted", async () => {
+    const { getAlerts } = await createActiveInstall();
+    server.advanceClock(7 * DAY_MS);
+    expect(await getAlerts()).toHaveLength(1);
+
+    server.advanceClock(1);
+    expect(await getAlerts()).toEqual([]);
   });
 
   test("a request restarts the 90 days", async () => {

@@ -102,7 +102,7 @@ describe("authorization", () => {
   test.each(CHILD_ROUTES)(
     "%s /install%s reports an unknown install",
     async (method, path, body) => {
-      const response = createInstallClient(server.url).request(
+      const response = createInstallClient(server.url).sendRequest(
         method,
         path,
         body,
@@ -122,7 +122,7 @@ describe("authorization", () => {
     await other.startActivity("main-st");
     await other.registerWidgets(["larocque"]);
     for (const path of DELETE_PATHS.toReversed()) {
-      await other.request("DELETE", path);
+      await other.sendRequest("DELETE", path);
     }
 
     expect(await loadRows(install)).toEqual(rows);
@@ -151,7 +151,7 @@ describe("validation", () => {
     ["/activities/a%20b", ACTIVITY],
     ["/widgets", { ...WIDGETS, bridgeIds: "main-st" }],
   ])("PUT /install%s refuses %j", async (path, body) => {
-    const response = install.request("PUT", path, body);
+    const response = install.sendRequest("PUT", path, body);
     expect(await getError(response)).toBe("400 invalid_request");
   });
 
@@ -160,14 +160,14 @@ describe("validation", () => {
     [1025, 400],
   ])("a token of %d characters gets status %d", async (length, status) => {
     const body = { ...REGISTRATION, pushToken: "a".repeat(length) };
-    expect((await install.request("PUT", "", body)).status).toBe(status);
+    expect((await install.sendRequest("PUT", "", body)).status).toBe(status);
   });
 
   test.each([
     ["/subscriptions/unknown-bridge", OPTIONS],
     ["/activities/activity-1", { ...ACTIVITY, bridgeId: "unknown-bridge" }],
   ])("PUT /install%s reports an unknown bridge", async (path, body) => {
-    const response = install.request("PUT", path, body);
+    const response = install.sendRequest("PUT", path, body);
     expect(await getError(response)).toBe("404 bridge_not_found");
   });
 
@@ -179,7 +179,7 @@ describe("validation", () => {
   });
 
   test("an unexpected field is not stored", async () => {
-    await install.request("PUT", "/subscriptions/main-st", {
+    await install.sendRequest("PUT", "/subscriptions/main-st", {
       ...OPTIONS,
       schedule: { weekdays: [1], timeRanges: [RANGE], lat: 43.19 },
     });
@@ -196,7 +196,9 @@ describe("idempotence", () => {
     "DELETE /install%s succeeds for an unknown install",
     async (path) => {
       const unknownInstall = createInstallClient(server.url);
-      expect((await unknownInstall.request("DELETE", path)).status).toBe(204);
+      expect((await unknownInstall.sendRequest("DELETE", path)).status).toBe(
+        204,
+      );
     },
   );
 
@@ -259,13 +261,13 @@ describe("limits", () => {
 
   test("a fourth activity is refused", async () => {
     await startThreeActivities();
-    const response = install.request("PUT", "/activities/fourth", ACTIVITY);
+    const response = install.sendRequest("PUT", "/activities/fourth", ACTIVITY);
     expect(await getError(response)).toBe("409 activity_limit_reached");
   });
 
   test("concurrent registrations cannot exceed 3 activities", async () => {
     await repeatConcurrently((index) =>
-      install.request("PUT", `/activities/activity-${index}`, {
+      install.sendRequest("PUT", `/activities/activity-${index}`, {
         ...ACTIVITY,
         bridgeId: CATALOG_BRIDGES[index]!.id,
       }),
@@ -286,7 +288,7 @@ describe("limits", () => {
 
   test("an activity cannot move to another bridge", async () => {
     await install.startActivity("larocque", { activityId: "moving" });
-    const response = install.request("PUT", "/activities/moving", ACTIVITY);
+    const response = install.sendRequest("PUT", "/activities/moving", ACTIVITY);
     expect(await getError(response)).toBe("400 invalid_request");
   });
 
@@ -295,7 +297,7 @@ describe("limits", () => {
       await install.getAlerts();
     }
 
-    const response = install.request("GET", "/alerts");
+    const response = install.sendRequest("GET", "/alerts");
     expect(await getError(response)).toBe("429 rate_limited");
     await expect(createRegisteredInstall()).resolves.toBeDefined();
   });
@@ -306,7 +308,11 @@ describe("limits", () => {
     await createInstallClient(url).register();
     await createInstallClient(url).register();
 
-    const response = createInstallClient(url).request("PUT", "", REGISTRATION);
+    const response = createInstallClient(url).sendRequest(
+      "PUT",
+      "",
+      REGISTRATION,
+    );
     expect(await getError(response)).toBe("429 rate_limited");
   });
 });

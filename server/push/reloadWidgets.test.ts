@@ -83,7 +83,7 @@ test("a bridge that the widgets no longer show does not reload", async () => {
 
 test("deleted widgets are not reloaded", async () => {
   await install.registerWidgets([BRIDGE_ID], WIDGET_TOKEN);
-  await install.request("DELETE", "/widgets");
+  await install.sendRequest("DELETE", "/widgets");
   await server.changeStatus("closed");
 
   expect(server.apns.attemptedTokens).toEqual([]);

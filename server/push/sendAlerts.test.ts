@@ -106,7 +106,7 @@ describe("recipients", () => {
 
   test("an install that unsubscribed gets nothing", async () => {
     const install = await createSubscriber();
-    await install.request("DELETE", `/subscriptions/${BRIDGE_ID}`);
+    await install.sendRequest("DELETE", `/subscriptions/${BRIDGE_ID}`);
     await server.changeStatus("closed");
 
     expect(server.apns.attemptedTokens).toEqual([]);

@@ -192,7 +192,7 @@ describe("updates", () => {
 
   test("a deleted activity gets nothing more", async () => {
     await startActivity();
-    await install.request("DELETE", `/activities/activity-${BRIDGE_ID}`);
+    await install.sendRequest("DELETE", `/activities/activity-${BRIDGE_ID}`);
     await server.changeStatus("open");
 
     expect(listPushes()).toHaveLength(1);
