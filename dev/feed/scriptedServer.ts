@@ -1,3 +1,5 @@
+import type { Socket } from "node:net";
+
 import type { BridgeAlert } from "@bascule/domain/schemas/alert";
 import type { FeedEvent, Snapshot } from "@bascule/domain/schemas/feed";
 import { formatInstant, type Clock } from "@bascule/domain/time/instants";
@@ -25,9 +27,16 @@ export async function startScriptedServer(
   script: ServerScript,
   clock: Clock,
 ): Promise<ScriptedServer> {
-  const app = Fastify({ forceCloseConnections: true });
+  const app = Fastify();
   await app.register(fastifyCors, { methods: "*" });
   await app.register(fastifyWebsocket);
+
+  // Fastify does not close the socket of an upgrade request that is hanging.
+  const sockets = new Set<Socket>();
+  app.server.on("connection", (socket) => sockets.add(socket));
+  app.addHook("preClose", async () =>
+    sockets.forEach((socket) => socket.destroy()),
+  );
 
   app.addHook("preHandler", (_request, reply, done) => {
     reply.header("date", new Date(clock()).toUTCString());

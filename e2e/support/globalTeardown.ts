@@ -1,0 +1,3 @@
+export default async function stopAppServer(): Promise<void> {
+  await appServer.stop();
+}
