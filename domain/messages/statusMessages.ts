@@ -81,7 +81,7 @@ const fr: StatusMessages = {
   usuallyBy: (time) => `d’habitude avant ${time}`,
   usualRange: (range) => `D’habitude ${range}`,
   usualDuration: (range) => `Reste d’habitude fermé ${range}`,
-  asOf: (time) => `relevé à ${time}`,
+  asOf: (time) => `relevé\u00A0: ${time}`,
 
   minuteUnit: "min",
   hourUnit: "h",
