@@ -40,7 +40,7 @@ async function startProcess(): Promise<ServerProcess> {
   return server;
 }
 
-async function subscribe(server: ServerProcess) {
+async function createSubscriber(server: ServerProcess) {
   const install = createInstallClient(server.url);
   await install.register({ platform: "android" });
   await install.subscribe(BRIDGE_ID);
@@ -80,7 +80,7 @@ test("SIGTERM closes the feed and exits with code 0", async () => {
 
 test("the output is JSON lines without an install id or a push token", async () => {
   const server = await startProcess();
-  const { installId, pushToken } = await subscribe(server);
+  const { installId, pushToken } = await createSubscriber(server);
   await closeBridge(server);
   await waitForAlert("closed");
   server.sendSignal("SIGTERM");
@@ -93,7 +93,7 @@ test("the output is JSON lines without an install id or a push token", async () 
 
 test("SIGKILL during a closure loses neither the closure nor its alerts", async () => {
   const killed = await startProcess();
-  await subscribe(killed);
+  await createSubscriber(killed);
   const { closedAt } = await closeBridge(killed);
   await killed.kill();
 

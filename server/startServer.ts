@@ -89,7 +89,7 @@ export async function startServer(
   const logger = createRedactingLogger(options.logger);
   const stopFunctions: StopFunction[] = [];
 
-  async function stop(): Promise<void> {
+  async function stopParts(): Promise<void> {
     for (const stopPart of stopFunctions.splice(0).reverse()) await stopPart();
   }
 
@@ -97,9 +97,9 @@ export async function startServer(
     const url = await startParts({ ...options, logger }, (stopPart) =>
       stopFunctions.push(stopPart),
     );
-    return { url, stop };
+    return { url, stop: stopParts };
   } catch (error) {
-    await stop();
+    await stopParts();
     throw error;
   }
 }

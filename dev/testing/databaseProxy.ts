@@ -10,6 +10,8 @@ export type DatabaseProxy = {
   interrupt(): void;
   /** Keeps connections open and forwards nothing, like a network partition. */
   stall(): void;
+  /** Stalls the existing connections only, like a failover to another host. */
+  stallExistingConnections(): void;
   restore(): void;
   stop(): Promise<void>;
 };
@@ -26,7 +28,7 @@ export async function startDatabaseProxy(
   const sockets = new Set<Socket>();
   let mode: "forwarding" | "interrupted" | "stalled" = "forwarding";
 
-  function forward(source: Socket, destination: Socket): void {
+  function forwardData(source: Socket, destination: Socket): void {
     sockets.add(source.setNoDelay());
     source.on("data", (data) => destination.write(data));
     source.on("error", () => source.destroy());
@@ -37,9 +39,13 @@ export async function startDatabaseProxy(
     if (mode === "stalled") source.pause();
   }
 
-  function interrupt(): void {
+  function interruptConnections(): void {
     mode = "interrupted";
     sockets.forEach((socket) => socket.destroy());
+  }
+
+  function stallExistingConnections(): void {
+    sockets.forEach((socket) => socket.pause());
   }
 
   const server = createServer((client) => {
@@ -48,25 +54,26 @@ export async function startDatabaseProxy(
       return;
     }
     const upstream = connect(target);
-    forward(client, upstream);
-    forward(upstream, client);
+    forwardData(client, upstream);
+    forwardData(upstream, client);
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   return {
     url: url.href,
-    interrupt,
+    interrupt: interruptConnections,
     stall() {
       mode = "stalled";
-      sockets.forEach((socket) => socket.pause());
+      stallExistingConnections();
     },
+    stallExistingConnections,
     restore() {
       mode = "forwarding";
       sockets.forEach((socket) => socket.resume());
     },
     async stop() {
-      interrupt();
+      interruptConnections();
       await once(server.close(), "close");
     },
   };

@@ -33,7 +33,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   const url = getDatabaseUrl(name);
   const database = createDatabase(createPool(url, { max: 4 }));
 
-  async function drop(): Promise<void> {
+  async function dropDatabase(): Promise<void> {
     await database.destroy();
     await runServerStatement(`drop database ${name} with (force)`);
   }
@@ -41,8 +41,8 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   try {
     await migrateDatabase(url);
   } catch (error) {
-    await drop();
+    await dropDatabase();
     throw error;
   }
-  return { url, database, drop };
+  return { url, database, drop: dropDatabase };
 }

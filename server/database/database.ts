@@ -1,3 +1,5 @@
+import { Socket } from "node:net";
+
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
 import { Pool, type PoolConfig } from "pg";
 
@@ -12,11 +14,25 @@ export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+const SILENCE_TIMEOUT_MS = 10_000;
+
+/**
+ * `query_timeout` rejects one query and leaves its connection in use. A socket
+ * that closes itself also fails the queued queries, and leaves the pool.
+ */
+function createSocketWithTimeout(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SILENCE_TIMEOUT_MS, () => socket.destroy());
+}
+
 /** Limits that keep a stalled query or network from blocking the server. */
 export const QUERY_TIMEOUTS = {
   statement_timeout: 5000,
   idle_in_transaction_session_timeout: 10_000,
-  query_timeout: 10_000,
+  query_timeout: 15_000,
+  stream: createSocketWithTimeout,
+  // The pool closes an idle connection before its socket times out.
+  idleTimeoutMillis: SILENCE_TIMEOUT_MS - 2000,
 } satisfies PoolConfig;
 
 /** A lost connection also rejects its pending or next query, which reports it. */

@@ -108,6 +108,22 @@ describe("the only instance", () => {
     },
   );
 
+  test("replaces connections that stop answering without closing", async () => {
+    proxy.stallExistingConnections();
+    server.seaway.setBridge(BRIDGE_ID, { statusText: "Unavailable" });
+    await instance.waitForBridge(BRIDGE_ID, { status: "closed" });
+    await waitUntil(async () => (await instance.getHealth()).database === "ok");
+  });
+
+  test("delivers an alert after its connections stop answering", async () => {
+    const install = createInstallClient(instance.url);
+    await install.register();
+    await install.subscribe(BRIDGE_ID);
+    proxy.stallExistingConnections();
+    server.seaway.setBridge(BRIDGE_ID, { statusText: "Unavailable" });
+    await waitUntil(() => server.listAlerts(install).length > 0, 50_000);
+  });
+
   test("stops during an outage", async () => {
     await interruptDatabase();
     await expect(instance.stop()).resolves.toBeUndefined();

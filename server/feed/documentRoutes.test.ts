@@ -10,7 +10,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-function request(path: string, headers: Record<string, string> = {}) {
+function sendRequest(path: string, headers: Record<string, string> = {}) {
   return fetch(server.url + path, { headers });
 }
 
@@ -24,7 +24,7 @@ describe.each([
   ["/display-status?locale=fr", "larocque"],
 ])("GET %s", (path, bridgeId) => {
   async function getEtag(): Promise<string> {
-    return (await request(path)).headers.get("etag")!;
+    return (await sendRequest(path)).headers.get("etag")!;
   }
 
   test.each([
@@ -33,38 +33,44 @@ describe.each([
     ["gzip;q=0", null],
     ["identity", null],
   ])("with Accept-Encoding %s has the encoding %s", async (value, expected) => {
-    const response = await request(path, { "accept-encoding": value });
+    const response = await sendRequest(path, { "accept-encoding": value });
     expect(response.headers.get("content-encoding")).toBe(expected);
     expect(await response.json()).toHaveProperty("bridges.length", 15);
   });
 
   test("must be revalidated by every cache", async () => {
-    expect((await request(path)).headers.get("cache-control")).toBe("no-cache");
+    expect((await sendRequest(path)).headers.get("cache-control")).toBe(
+      "no-cache",
+    );
   });
 
   test("answers 304 to the current ETag", async () => {
-    const response = await request(path, { "if-none-match": await getEtag() });
+    const response = await sendRequest(path, {
+      "if-none-match": await getEtag(),
+    });
     expect(response.status).toBe(304);
   });
 
   test("answers 200 to the ETag from before a change", async () => {
     const etag = await getEtag();
     await closeBridge(bridgeId);
-    expect((await request(path, { "if-none-match": etag })).status).toBe(200);
+    expect((await sendRequest(path, { "if-none-match": etag })).status).toBe(
+      200,
+    );
   });
 });
 
 test.each(LOCALES)("the display status is served in %s", async (locale) => {
-  const response = await request(`/display-status?locale=${locale}`);
+  const response = await sendRequest(`/display-status?locale=${locale}`);
   expect(displayStatusSchema.parse(await response.json()).locale).toBe(locale);
 });
 
 test("the display status is in English without a locale", async () => {
-  const response = await request("/display-status");
+  const response = await sendRequest("/display-status");
   expect(await response.json()).toMatchObject({ locale: "en" });
 });
 
 test("an unsupported locale is an invalid request", async () => {
-  const response = await request("/display-status?locale=de");
+  const response = await sendRequest("/display-status?locale=de");
   expect(await response.json()).toMatchObject({ code: "invalid_request" });
 });
