@@ -1,3 +1,4 @@
+/// <reference types="expo/types" />
 import "maplibre-gl/dist/maplibre-gl.css";
 
 import { CENTER_BOUNDS, MAX_ZOOM, MIN_ZOOM } from "@bascule/domain/map/camera";
@@ -45,9 +46,9 @@ function BrowserMarker({
   );
 }
 
-const RENDERER: MapRenderer = { Marker: BrowserMarker, hasPlaceNames: false };
+const RENDERER: MapRenderer = { Marker: BrowserMarker, hasToponyms: false };
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
@@ -56,10 +57,10 @@ function constrainCamera({ lng, lat }: maplibre.LngLat, zoom: number) {
   const [west, south, east, north] = CENTER_BOUNDS;
   return {
     center: new maplibre.LngLat(
-      clamp(lng, west, east),
-      clamp(lat, south, north),
+      clampValue(lng, west, east),
+      clampValue(lat, south, north),
     ),
-    zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM),
+    zoom: clampValue(zoom, MIN_ZOOM, MAX_ZOOM),
   };
 }
 
@@ -72,7 +73,11 @@ export function BrowserMapCanvas({
   children,
 }: MapCanvasProps) {
   const appearance = useAppearance();
-  const mapStyle = useMemo(() => buildBasemapStyle(appearance), [appearance]);
+  // The two libraries declare the style types of different specification releases.
+  const mapStyle = useMemo(
+    () => buildBasemapStyle(appearance) as maplibre.StyleSpecification,
+    [appearance],
+  );
   const mapRef = useRef<MapRef>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const [isIdle, setIsIdle] = useState(false);

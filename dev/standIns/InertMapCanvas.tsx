@@ -16,7 +16,7 @@ function InertMarker({ onPress, children }: MapMarkerProps) {
   );
 }
 
-const RENDERER: MapRenderer = { Marker: InertMarker, hasPlaceNames: false };
+const RENDERER: MapRenderer = { Marker: InertMarker, hasToponyms: false };
 
 /** The map for Jest: it lists the markers, and each camera move ends at once. */
 export function InertMapCanvas({

@@ -1,4 +1,4 @@
-import { placeLabels, type LabelRequest } from "./labelPlacement";
+import { positionLabels, type LabelRequest } from "./labelPlacement";
 import { projectCoordinates, unprojectPoint } from "./projection";
 
 const CAMERA = { center: { lat: 43, lng: -79 }, zoom: 10 };
@@ -17,6 +17,7 @@ function buildRequest(xOffset = 0): LabelRequest {
     size: { width: 100, height: 20 },
     gap: 20,
     sides: ["right", "left"],
+    isOptional: false,
   };
 }
 
@@ -25,12 +26,14 @@ function listSides(requests: LabelRequest[], pinOffsets: number[] = []) {
     anchor: getAnchor(xOffset),
     size: PIN_SIZE,
   }));
-  return placeLabels(requests, pins, CAMERA, MAP_SIZE).map(({ side }) => side);
+  return positionLabels(requests, pins, CAMERA, MAP_SIZE).map(
+    ({ side }) => side,
+  );
 }
 
 test("a label starts one gap from its anchor", () => {
   expect(
-    placeLabels([buildRequest()], [], CAMERA, MAP_SIZE)[0]?.offset,
+    positionLabels([buildRequest()], [], CAMERA, MAP_SIZE)[0]?.offset,
   ).toEqual({ x: 70, y: 0 });
 });
 
@@ -55,4 +58,14 @@ test("an off-screen label keeps its preferred side", () => {
 
 test("a label with no free side is omitted", () => {
   expect(listSides([buildRequest()], [-60, 60])).toEqual([]);
+});
+
+test("a required label can be cut by the edge of the map", () => {
+  expect(listSides([buildRequest(150)], [90])).toEqual(["right"]);
+});
+
+test("an optional label is omitted rather than cut", () => {
+  expect(listSides([{ ...buildRequest(150), isOptional: true }], [90])).toEqual(
+    [],
+  );
 });

@@ -11,6 +11,8 @@ export type LabelRequest = {
   gap: number;
   /** In order of preference. */
   sides: readonly LabelSide[];
+  /** An optional label is omitted rather than cut by the edge of the map. */
+  isOptional: boolean;
 };
 
 /** `offset` leads from the anchor to the centre of the label. */
@@ -49,15 +51,16 @@ function isInside(box: Box, { width, height }: MapSize): boolean {
 }
 
 /**
- * Places `requests` in order of priority, and omits each label that would
+ * Positions `requests` in order of priority, and omits each label that would
  * cover a pin or an earlier label. A side that is fully on screen is preferred.
  */
-export function placeLabels<Request extends LabelRequest>(
+export function positionLabels<Request extends LabelRequest>(
   requests: readonly Request[],
   pins: readonly { anchor: Coordinates; size: MapSize }[],
   { center, zoom }: MapCamera,
   mapSize: MapSize,
 ): (Request & LabelPlacement)[] {
+  const mapBox = { x: 0, y: 0, ...mapSize };
   const occupiedBoxes: Box[] = pins.map(({ anchor, size }) => ({
     ...getScreenOffset(center, anchor, zoom),
     ...size,
@@ -74,7 +77,10 @@ export function placeLabels<Request extends LabelRequest>(
         ({ box }) => !occupiedBoxes.some((other) => isOverlapping(box, other)),
       );
     const candidate =
-      candidates.find(({ box }) => isInside(box, mapSize)) ?? candidates[0];
+      candidates.find(({ box }) => isInside(box, mapSize)) ??
+      candidates.find(
+        ({ box }) => !request.isOptional || !isOverlapping(box, mapBox),
+      );
     if (!candidate) return [];
     occupiedBoxes.push(candidate.box);
     return [{ ...request, side: candidate.side, offset: candidate.offset }];

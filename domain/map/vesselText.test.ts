@@ -68,7 +68,7 @@ describe("listVesselFacts", () => {
 describe("formatVesselSummary", () => {
   test("gives the type, the distance and the direction", () => {
     expect(formatSummary(buildVessel())).toBe(
-      "Cargo ship · 470 m away, heading south",
+      "Cargo ship · 460 m away, heading south",
     );
   });
 

@@ -5,11 +5,13 @@ import { getDistanceMeters } from "../geography/distance";
 import { COMPASS_MESSAGES } from "../messages/compassMessages";
 import { STATUS_MESSAGES } from "../messages/statusMessages";
 import { VESSEL_MESSAGES } from "../messages/vesselMessages";
-import type { Coordinates, Locale } from "../schemas/common";
+import type { Bridge } from "../schemas/bridge";
+import type { Locale } from "../schemas/common";
 import type { Units } from "../schemas/preferences";
 import type { Vessel } from "../schemas/vessel";
 import { MINUTE_MS } from "../time/durations";
 import { formatClockTimeWithDate, type TimeFormat } from "../time/timeFormats";
+import { listBridgesAhead } from "../vessels/bridgesAhead";
 import { isVesselVisible } from "../vessels/vesselExpiry";
 import { getCompassPoint } from "./compass";
 
@@ -18,6 +20,8 @@ const MAX_STOPPED_SPEED_KN = 0.1;
 
 /** A position is that of the antenna, and a ship is up to 225 m long. */
 const AT_BRIDGE_DISTANCE_METERS = 60;
+
+type BridgeLocation = Pick<Bridge, "id" | "lat" | "lng">;
 
 /** One figure of the vessel sheet. `value` is null when it was not reported. */
 export type VesselFact = {
@@ -113,12 +117,15 @@ function formatMovement(vessel: Vessel, locale: Locale): string | null {
 
 function formatPosition(
   vessel: Vessel,
-  bridge: Coordinates,
+  bridge: BridgeLocation,
   units: Units,
   locale: Locale,
 ): string {
   const messages = VESSEL_MESSAGES[locale];
-  const distanceMeters = getDistanceMeters(vessel, bridge);
+  // Along the channel where possible, to agree with the vessel sheet.
+  const distanceMeters =
+    listBridgesAhead(vessel).find(({ bridgeId }) => bridgeId === bridge.id)
+      ?.distanceMeters ?? getDistanceMeters(vessel, bridge);
   const distanceText =
     distanceMeters <= AT_BRIDGE_DISTANCE_METERS
       ? messages.atBridge
@@ -131,7 +138,7 @@ function formatPosition(
 /** "Cargo ship · 230 m away, heading south", as seen from `bridge`. */
 export function formatVesselSummary(
   vessel: Vessel | undefined,
-  bridge: Coordinates,
+  bridge: BridgeLocation,
   { units, locale, nowMs }: { units: Units; locale: Locale; nowMs: number },
 ): string {
   const messages = VESSEL_MESSAGES[locale];

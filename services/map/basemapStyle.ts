@@ -157,7 +157,7 @@ function buildLayers(appearance: Appearance): LayerSpecification[] {
 
 /**
  * The bundled basemap. It makes no request, and so has no text: a symbol layer
- * needs a glyph server. Place names are markers.
+ * needs a glyph server. Town and lake names are markers.
  */
 export function buildBasemapStyle(appearance: Appearance): StyleSpecification {
   return {

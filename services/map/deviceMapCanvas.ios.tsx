@@ -50,7 +50,7 @@ function AppleMarker({
   );
 }
 
-const RENDERER: MapRenderer = { Marker: AppleMarker, hasPlaceNames: true };
+const RENDERER: MapRenderer = { Marker: AppleMarker, hasToponyms: true };
 
 /** Apple's map. It follows the system's appearance by itself. */
 export function DeviceMapCanvas({

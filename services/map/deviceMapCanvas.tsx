@@ -77,7 +77,7 @@ function MapLibreMarker({
   );
 }
 
-const RENDERER: MapRenderer = { Marker: MapLibreMarker, hasPlaceNames: false };
+const RENDERER: MapRenderer = { Marker: MapLibreMarker, hasToponyms: false };
 
 /** Android's map: MapLibre with the bundled basemap. iOS has its own file. */
 export function DeviceMapCanvas({

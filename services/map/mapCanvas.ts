@@ -39,7 +39,7 @@ export type MapMarkerProps = {
 export type MapRenderer = {
   Marker: ComponentType<MapMarkerProps>;
   /** True when the basemap names towns and lakes itself. */
-  hasPlaceNames: boolean;
+  hasToponyms: boolean;
 };
 
 export const MapRendererContext = createContext<MapRenderer | null>(null);

@@ -14,7 +14,7 @@ function renderDetail(snapshot = buildVesselClosure()) {
 test("the card names the cause vessel and says where it is", async () => {
   await renderDetail();
   expect(screen.getByRole("button", { name: CARD_NAME })).toHaveTextContent(
-    /470 m away, heading south/,
+    /460 m away, heading south/,
   );
 });
 

@@ -1,21 +1,21 @@
 import type { MapCamera, MapSize } from "@bascule/domain/map/camera";
-import { placeLabels } from "@bascule/domain/map/labelPlacement";
+import { positionLabels } from "@bascule/domain/map/labelPlacement";
 import type { Bridge } from "@bascule/domain/schemas/bridge";
 
 import { BridgePin, PIN_DIAMETER } from "@/components/BridgePin";
 import { MapLabel } from "@/components/MapLabel";
-import { PlaceLabel } from "@/components/PlaceLabel";
+import { ToponymLabel } from "@/components/ToponymLabel";
 import { useFeed, useNowMs } from "@/context/FeedContext";
 import { useDeviceLocation } from "@/context/LocationContext";
 import { useFontScale } from "@/hooks/useFontScale";
 import { useTimeFormat } from "@/hooks/useMessages";
 import { useMapRenderer } from "@/services/map/mapCanvas";
 
-import { buildPins } from "./bridgePins";
+import { buildPins, type Pin } from "./bridgePins";
 import {
   listFixedCrossingLabels,
   listPinLabels,
-  listPlaceLabels,
+  listToponymLabels,
 } from "./labelRequests";
 import { MarkerButton } from "./MarkerButton";
 import { MARKER_Z_INDEXES } from "./markerOrder";
@@ -24,6 +24,8 @@ type BridgeMarkersProps = {
   camera: MapCamera;
   size: MapSize;
   selectedBridgeIds: readonly string[];
+  /** True when a callout names the selected bridges, so they need no label. */
+  hasCallout: boolean;
   /** Receives every bridge of the pressed pin. */
   onSelect?: (bridges: Bridge[]) => void;
 };
@@ -35,9 +37,10 @@ export function BridgeMarkers({
   camera,
   size,
   selectedBridgeIds,
+  hasCallout,
   onSelect,
 }: BridgeMarkersProps) {
-  const { Marker, hasPlaceNames } = useMapRenderer();
+  const { Marker, hasToponyms } = useMapRenderer();
   const bridgesById = useFeed((state) => state.bridgesById);
   const fixedCrossings = useFeed((state) => state.referenceData.fixedCrossings);
   const position = useDeviceLocation((state) => state.position);
@@ -48,12 +51,15 @@ export function BridgeMarkers({
   const { zoom } = camera;
   const { locale } = timeFormat;
   const pins = buildPins(Object.values(bridgesById), zoom, nowMs, timeFormat);
+  const isSelected = (pin: Pin) =>
+    pin.bridges.some(({ id }) => selectedBridgeIds.includes(id));
+  const labelledPins = pins.filter((pin) => !(hasCallout && isSelected(pin)));
   const obstacles = position ? [...pins, position] : pins;
-  const labels = placeLabels(
+  const labels = positionLabels(
     [
-      ...listPinLabels(pins, fontScale),
+      ...listPinLabels(labelledPins, fontScale),
       ...listFixedCrossingLabels(fixedCrossings, zoom, locale, fontScale),
-      ...(hasPlaceNames ? [] : listPlaceLabels(zoom, locale, fontScale)),
+      ...(hasToponyms ? [] : listToponymLabels(zoom, locale, fontScale)),
     ],
     obstacles.map((anchor) => ({ anchor, size: PIN_SIZE })),
     camera,
@@ -73,9 +79,7 @@ export function BridgeMarkers({
           <BridgePin
             status={pin.status}
             bridgeCount={pin.bridges.length}
-            isSelected={pin.bridges.some(({ id }) =>
-              selectedBridgeIds.includes(id),
-            )}
+            isSelected={isSelected(pin)}
           />
         </MarkerButton>
       ))}
@@ -85,8 +89,8 @@ export function BridgeMarkers({
         const placement = { coordinates: label.anchor, offset: label.offset };
         if (label.kind !== "crossing") {
           return (
-            <Marker key={key} {...placement} zIndex={MARKER_Z_INDEXES.place}>
-              <PlaceLabel
+            <Marker key={key} {...placement} zIndex={MARKER_Z_INDEXES.toponym}>
+              <ToponymLabel
                 name={label.name}
                 kind={label.kind}
                 size={label.size}

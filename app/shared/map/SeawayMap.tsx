@@ -34,6 +34,7 @@ export function SeawayMap({
           camera={settledCamera}
           size={canvasProps.size}
           selectedBridgeIds={selectedBridgeIds}
+          hasCallout={canvasProps.isInteractive}
           onSelect={onSelectBridges}
         />
         {/* Further out, every ship would be under one of two pins. */}

@@ -2,7 +2,7 @@ import type {
   LabelRequest,
   LabelSide,
 } from "@bascule/domain/map/labelPlacement";
-import { listPlaces, type MapPlace } from "@bascule/domain/map/places";
+import { listToponyms, type Toponym } from "@bascule/domain/map/toponyms";
 import type { Coordinates, Locale } from "@bascule/domain/schemas/common";
 import type { FixedCrossing } from "@bascule/domain/schemas/referenceData";
 import {
@@ -21,13 +21,13 @@ import type { Pin } from "./bridgePins";
 
 type LabelContent =
   | { kind: "crossing"; lines: LabelLine[]; pin: Pin | null }
-  | { kind: MapPlace["kind"]; name: string };
+  | { kind: Toponym["kind"]; name: string };
 
 export type MarkerLabel = LabelRequest & LabelContent & { key: string };
 
 const FIXED_CROSSING_MIN_ZOOM = 10;
 const PIN_LABEL_GAP = PIN_DIAMETER / 2 + 5;
-const PLACE_LABEL_GAP = 12;
+const TOPONYM_LABEL_GAP = 12;
 const EAST_DEG = 90;
 
 /** Beside the channel, where the label covers no ship. */
@@ -64,6 +64,7 @@ export function listPinLabels(
   return pins.map((pin) => ({
     ...buildCrossingLabel(pin.key, pin, pin.lines, fontScale),
     pin,
+    isOptional: false,
   }));
 }
 
@@ -83,22 +84,24 @@ export function listFixedCrossingLabels(
     return {
       ...buildCrossingLabel(crossing.id, crossing, [line], fontScale),
       pin: null,
+      isOptional: true,
     };
   });
 }
 
-export function listPlaceLabels(
+export function listToponymLabels(
   zoom: number,
   locale: Locale,
   fontScale: number,
 ): MarkerLabel[] {
-  return listPlaces(zoom).map((place) => ({
-    kind: place.kind,
-    key: place.names.en,
-    anchor: place,
-    name: place.names[locale],
-    size: estimateTextSize(place.names[locale], fontScale),
-    gap: PLACE_LABEL_GAP,
+  return listToponyms(zoom).map((toponym) => ({
+    kind: toponym.kind,
+    key: toponym.names.en,
+    anchor: toponym,
+    name: toponym.names[locale],
+    size: estimateTextSize(toponym.names[locale], fontScale),
+    gap: TOPONYM_LABEL_GAP,
+    isOptional: true,
     sides: ["center", "left", "above", "below"],
   }));
 }

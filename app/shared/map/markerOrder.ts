@@ -1,6 +1,6 @@
 /** A status is never hidden: pins are above everything else. */
 export const MARKER_Z_INDEXES = {
-  place: 1,
+  toponym: 1,
   label: 2,
   userLocation: 3,
   vessel: 4,

@@ -1,13 +1,13 @@
 import { COMMON_MESSAGES } from "@bascule/domain/messages/commonMessages";
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
-import { BackHandler, ScrollView, StyleSheet, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ConnectedBridgeRow } from "@/app/shared/ConnectedBridgeRow";
 import { RoundButton } from "@/components/RoundButton";
 import { Section } from "@/components/Section";
 import { MAP_SHADOW } from "@/constants/mapColors";
 import { RADII, SPACING } from "@/constants/theme";
+import { useAndroidBackButton } from "@/hooks/useAndroidBackButton";
 import { useMessages } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -22,18 +22,7 @@ export function BridgeCallout({ bridgeIds, onClose }: BridgeCalloutProps) {
   const backgroundColor = useTheme().background;
   const { close } = useMessages(COMMON_MESSAGES);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => {
-          onClose();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useAndroidBackButton(useIsFocused(), onClose);
 
   return (
     <View style={styles.callout}>

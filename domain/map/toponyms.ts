@@ -1,6 +1,6 @@
 import type { Coordinates, Localized } from "../schemas/common";
 
-export type MapPlace = Coordinates & {
+export type Toponym = Coordinates & {
   kind: "town" | "water";
   names: Localized<string>;
   /** The range of zoom levels at which the name is shown. */
@@ -20,7 +20,6 @@ const TOWNS: TownRow[] = [
   ["Rochester", 43.15, -77.61, 0],
   ["Québec", 46.81, -71.25, 0],
   ["Albany", 42.65, -73.77, 0],
-  ["New York", 40.73, -73.95, 0],
   ["Syracuse", 43.05, -76.15, 5.5],
   ["Hamilton", 43.24, -79.87, 6],
   ["Cornwall", 45.04, -74.74, 6],
@@ -30,7 +29,7 @@ const TOWNS: TownRow[] = [
   ["Valleyfield", 45.258, -74.125, 7.5],
   ["Longueuil", 45.53, -73.48, 8],
   ["Welland", 42.992, -79.258, 8],
-  ["Port Colborne", 42.892, -79.268, 8],
+  ["Port Colborne", 42.892, -79.262, 8],
   ["Châteauguay", 45.355, -73.735, 8],
   ["Vaudreuil-Dorion", 45.39, -74.05, 8],
   ["Beauharnois", 45.305, -73.872, 8],
@@ -50,7 +49,7 @@ const TOWNS: TownRow[] = [
   ["Allanburg", 43.073, -79.198, 11.5],
 ];
 
-const WATERS: Omit<MapPlace, "kind">[] = [
+const WATERS: Omit<Toponym, "kind">[] = [
   {
     names: { en: "Lake Ontario", fr: "Lac Ontario", es: "Lago Ontario" },
     lat: 43.68,
@@ -89,20 +88,20 @@ const WATERS: Omit<MapPlace, "kind">[] = [
   },
 ];
 
-const PLACES: MapPlace[] = [
-  ...TOWNS.map(([name, lat, lng, minZoom]): MapPlace => ({
+const TOPONYMS: Toponym[] = [
+  ...TOWNS.map(([name, lat, lng, minZoom]): Toponym => ({
     kind: "town",
     names: { en: name, fr: name, es: name },
     lat,
     lng,
     zoomRange: [minZoom, Infinity],
   })),
-  ...WATERS.map((water): MapPlace => ({ kind: "water", ...water })),
+  ...WATERS.map((water): Toponym => ({ kind: "water", ...water })),
 ];
 
 /** The towns and lakes that the bundled basemap names at `zoom`. */
-export function listPlaces(zoom: number): MapPlace[] {
-  return PLACES.filter(
+export function listToponyms(zoom: number): Toponym[] {
+  return TOPONYMS.filter(
     ({ zoomRange: [minZoom, maxZoom] }) => zoom >= minZoom && zoom < maxZoom,
   );
 }

@@ -1,5 +1,5 @@
 import type { MapSize } from "@bascule/domain/map/camera";
-import type { MapPlace } from "@bascule/domain/map/places";
+import type { Toponym } from "@bascule/domain/map/toponyms";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -7,14 +7,14 @@ import { LABEL_MAX_SCALE } from "@/components/MapLabel/labelSize";
 import { MAP_COLORS } from "@/constants/mapColors";
 import { useAppearance, useTheme } from "@/hooks/useTheme";
 
-export type PlaceLabelProps = {
+export type ToponymLabelProps = {
   name: string;
-  kind: MapPlace["kind"];
+  kind: Toponym["kind"];
   size: MapSize;
 };
 
 /** The name of a town or a lake, drawn as part of the basemap. */
-export function PlaceLabel({ name, kind, size }: PlaceLabelProps) {
+export function ToponymLabel({ name, kind, size }: ToponymLabelProps) {
   const theme = useTheme();
   const mapColors = MAP_COLORS[useAppearance()];
   const isWater = kind === "water";
