@@ -21,7 +21,9 @@ function AlertRunner() {
   const locale = useLocale();
   const addAlerts = useAlertLog((state) => state.addAlerts);
   const getNowMs = useFeed((state) => state.getNowMs);
-  const refreshPermission = useNotificationPermission((state) => state.refresh);
+  const refreshPermission = useNotificationPermission(
+    (state) => state.refreshPermission,
+  );
 
   useInstallSync();
   useForegroundEffect(refreshPermission);

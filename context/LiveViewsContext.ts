@@ -23,11 +23,14 @@ type StartResult = "started" | "limit_reached" | "disabled";
 
 type LiveViewsState = {
   liveViews: LiveView[];
-  start: (content: ActivityContent, nowMs: number) => Promise<StartResult>;
-  end: (activityId: string) => Promise<void>;
-  endAll: () => Promise<void>;
+  startLiveView: (
+    content: ActivityContent,
+    nowMs: number,
+  ) => Promise<StartResult>;
+  endLiveView: (activityId: string) => Promise<void>;
+  endLiveViews: () => Promise<void>;
   /** Forgets the activities that the system has removed, and ends unknown ones. */
-  reconcile: () => Promise<void>;
+  reconcileLiveViews: () => Promise<void>;
   setToken: (activityId: string, pushToken: string) => void;
 };
 
@@ -46,15 +49,15 @@ function createLiveViewsState(
   set: StoreApi<LiveViewsState>["setState"],
   get: StoreApi<LiveViewsState>["getState"],
 ): LiveViewsState {
-  // Otherwise `reconcile` could end an activity that `start` has yet to store.
-  const enqueue = createOperationQueue();
+  // Otherwise a reconciliation could end an activity that is not yet stored.
+  const enqueueOperation = createOperationQueue();
 
   function keepLiveViews(isKept: (liveView: LiveView) => boolean) {
     const { liveViews } = get();
     if (!liveViews.every(isKept)) set({ liveViews: liveViews.filter(isKept) });
   }
 
-  async function reconcile() {
+  async function reconcileLiveViews() {
     const runningIds = await gateway.listActivityIds();
     keepLiveViews(({ activityId }) => runningIds.includes(activityId));
     const storedIds = get().liveViews.map(({ activityId }) => activityId);
@@ -62,11 +65,11 @@ function createLiveViewsState(
     await Promise.all(unknownIds.map((id) => gateway.endActivity(id)));
   }
 
-  async function start(
+  async function startLiveView(
     content: ActivityContent,
     nowMs: number,
   ): Promise<StartResult> {
-    await reconcile();
+    await reconcileLiveViews();
     const { bridgeId } = content;
     const { liveViews } = get();
     if (liveViews.some((view) => view.bridgeId === bridgeId)) return "started";
@@ -81,18 +84,19 @@ function createLiveViewsState(
 
   return {
     liveViews: [],
-    start: (content, nowMs) => enqueue(() => start(content, nowMs)),
-    end: (activityId) =>
-      enqueue(async () => {
+    startLiveView: (content, nowMs) =>
+      enqueueOperation(() => startLiveView(content, nowMs)),
+    endLiveView: (activityId) =>
+      enqueueOperation(async () => {
         await gateway.endActivity(activityId);
         keepLiveViews((view) => view.activityId !== activityId);
       }),
-    endAll: () =>
-      enqueue(() => {
+    endLiveViews: () =>
+      enqueueOperation(() => {
         set({ liveViews: [] });
-        return reconcile();
+        return reconcileLiveViews();
       }),
-    reconcile: () => enqueue(reconcile),
+    reconcileLiveViews: () => enqueueOperation(reconcileLiveViews),
     setToken(activityId, pushToken) {
       const isOutdated = (view: LiveView) =>
         view.activityId === activityId && view.pushToken !== pushToken;

@@ -7,9 +7,9 @@ import { createStoreContext } from "./storeContext";
 type NotificationPermissionState = {
   permission: NotificationPermission;
   /** Reads the permission again, without a prompt. */
-  refresh: () => Promise<void>;
+  refreshPermission: () => Promise<void>;
   /** Prompts if the system allows it. Resolves to whether it is granted. */
-  request: () => Promise<boolean>;
+  requestPermission: () => Promise<boolean>;
 };
 
 export const {
@@ -17,16 +17,17 @@ export const {
   useStoreSelector: useNotificationPermission,
   useStoreApi: useNotificationPermissionStore,
 } = createStoreContext("notification permission", async ({ services }) => {
-  const { getPermission, requestPermission } = services.pushGateway;
+  const { pushGateway } = services;
   // This store is above every screen, so a failed read must not block the launch.
-  const initialPermission = await getPermission().catch(
-    () => "undetermined" as const,
-  );
+  const initialPermission = await pushGateway
+    .getPermission()
+    .catch(() => "undetermined" as const);
   return createStore<NotificationPermissionState>()((set) => ({
     permission: initialPermission,
-    refresh: async () => set({ permission: await getPermission() }),
-    async request() {
-      const permission = await requestPermission();
+    refreshPermission: async () =>
+      set({ permission: await pushGateway.getPermission() }),
+    async requestPermission() {
+      const permission = await pushGateway.requestPermission();
       set({ permission });
       return permission === "granted";
     },

@@ -14,10 +14,10 @@ type SubscriptionsState = {
   /** The desired state, oldest first. `useInstallSync` sends it to the server. */
   subscriptions: Subscription[];
   /** Creates the subscription, or resumes a paused one with its options. */
-  enable: (bridgeId: string) => void;
-  pause: (bridgeId: string) => void;
+  enableSubscription: (bridgeId: string) => void;
+  pauseSubscription: (bridgeId: string) => void;
   setOptions: (bridgeId: string, options: SubscriptionOptions) => void;
-  remove: (bridgeId: string) => void;
+  removeSubscription: (bridgeId: string) => void;
   reset: () => void;
 };
 
@@ -28,7 +28,10 @@ function loadSubscriptionsStore(dependencies: StoreDependencies) {
     version: 1,
     schema: z.object({ subscriptions: z.array(subscriptionSchema) }),
     createState(set, get) {
-      function update(bridgeId: string, change: Partial<Subscription>) {
+      function updateSubscription(
+        bridgeId: string,
+        change: Partial<Subscription>,
+      ) {
         set({
           subscriptions: get().subscriptions.map((entry) =>
             entry.bridgeId === bridgeId ? { ...entry, ...change } : entry,
@@ -36,10 +39,10 @@ function loadSubscriptionsStore(dependencies: StoreDependencies) {
         });
       }
 
-      function enable(bridgeId: string) {
+      function enableSubscription(bridgeId: string) {
         const { subscriptions } = get();
         if (subscriptions.some((entry) => entry.bridgeId === bridgeId)) {
-          update(bridgeId, { enabled: true });
+          updateSubscription(bridgeId, { enabled: true });
           return;
         }
         const subscription = {
@@ -54,10 +57,12 @@ function loadSubscriptionsStore(dependencies: StoreDependencies) {
 
       return {
         subscriptions: [],
-        enable,
-        pause: (bridgeId) => update(bridgeId, { enabled: false }),
-        setOptions: (bridgeId, options) => update(bridgeId, { options }),
-        remove: (bridgeId) =>
+        enableSubscription,
+        pauseSubscription: (bridgeId) =>
+          updateSubscription(bridgeId, { enabled: false }),
+        setOptions: (bridgeId, options) =>
+          updateSubscription(bridgeId, { options }),
+        removeSubscription: (bridgeId) =>
           set({
             subscriptions: get().subscriptions.filter(
               (entry) => entry.bridgeId !== bridgeId,

@@ -14,7 +14,7 @@ import { useSubscriptions } from "@/context/SubscriptionsContext";
  */
 export function useClearData(): () => Promise<boolean> {
   const { pushGateway, widgets } = useServices();
-  const endLiveViews = useLiveViews((state) => state.endAll);
+  const endLiveViews = useLiveViews((state) => state.endLiveViews);
   const storeResets = [
     useSubscriptions((state) => state.reset),
     useAlertLog((state) => state.reset),

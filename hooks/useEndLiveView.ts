@@ -7,9 +7,9 @@ import { useToast } from "./useToast";
 
 /** Returns the function that ends a live view, and shows a failure to do so. */
 export function useEndLiveView(): (activityId: string) => Promise<void> {
-  const end = useLiveViews((state) => state.end);
+  const endLiveView = useLiveViews((state) => state.endLiveView);
   const { endFailed } = useMessages(LIVE_VIEW_MESSAGES);
   const toast = useToast();
   return (activityId) =>
-    end(activityId).catch(() => toast.showError(endFailed));
+    endLiveView(activityId).catch(() => toast.showError(endFailed));
 }

@@ -4,10 +4,10 @@ import { useNotificationPermissionStore } from "@/context/NotificationPermission
 
 type PermissionGate = {
   /** Requests notification permission, then runs the action if it is granted. */
-  run: () => Promise<void>;
-  /** True from a refusal until `dismiss`, or until permission is granted. */
+  runAction: () => Promise<void>;
+  /** True from a refusal until it is dismissed or permission is granted. */
   isRefused: boolean;
-  dismiss: () => void;
+  dismissRefusal: () => void;
 };
 
 /** A user who returns from system settings with permission need not tap again. */
@@ -27,11 +27,11 @@ export function usePermissionGate(action: () => void): PermissionGate {
   }, [isRefused, store]);
 
   return {
-    async run() {
-      if (await store.getState().request()) action();
+    async runAction() {
+      if (await store.getState().requestPermission()) action();
       else setIsRefused(true);
     },
     isRefused,
-    dismiss: () => setIsRefused(false),
+    dismissRefusal: () => setIsRefused(false),
   };
 }

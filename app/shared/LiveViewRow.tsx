@@ -17,6 +17,7 @@ import { useBridgeName } from "@/hooks/useBridgeName";
 import { useIsLargeText } from "@/hooks/useFontScale";
 import { useMessages, useTimeFormat } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
+import { PHRASE_SEPARATOR } from "@/utils/joinPhrases";
 
 type LiveViewRowProps = {
   bridgeId: string;
@@ -66,7 +67,7 @@ export function LiveViewRow({ bridgeId, onPress, onEnd }: LiveViewRowProps) {
             >
               {STATUS_MESSAGES[timeFormat.locale].status[status]}
             </AppText>
-            {detail && ` · ${detail}`}
+            {detail && PHRASE_SEPARATOR + detail}
           </>
         }
         control={!isLargeText && endButton}

@@ -179,3 +179,11 @@ describe("the history", () => {
     expect(screen.getByText(CLOSED_TITLE)).toBeOnTheScreen();
   });
 });
+
+test("a row of the history opens its bridge", async () => {
+  const app = await renderSubscription();
+  const alert = buildAlert({ bridgeId: "main-st" });
+  await act(async () => emitAlert(app.device, alert));
+  await pressControl(/^Main St closed/);
+  expect(screen.getByRole("heading", { name: "Main St" })).toBeOnTheScreen();
+});

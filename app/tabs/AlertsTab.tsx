@@ -5,9 +5,10 @@ import {
 } from "@bascule/domain/subscriptions/alertHistory";
 import { MINUTE_MS } from "@bascule/domain/time/durations";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
+import { AlertLogRow } from "@/components/AlertLogRow";
 import { EmptyState } from "@/components/EmptyState";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Section } from "@/components/Section";
@@ -20,7 +21,6 @@ import { useSubscriptions } from "@/context/SubscriptionsContext";
 import { useMessages, useTimeFormat } from "@/hooks/useMessages";
 
 import { AlertControls } from "./alerts/AlertControls";
-import { AlertRow } from "./alerts/AlertRow";
 
 const INITIAL_DAY_COUNT = 3;
 
@@ -35,11 +35,16 @@ function useAlertDays(): AlertDay[] {
   );
 }
 
-function renderDay({ item: day }: { item: AlertDay }) {
+function AlertDaySection({ day }: { day: AlertDay }) {
+  const navigation = useNavigation();
+  const openBridge = useCallback(
+    (bridgeId: string) => navigation.navigate("BridgeDetail", { bridgeId }),
+    [navigation],
+  );
   return (
     <Section title={day.title}>
       {day.alerts.map((alert) => (
-        <AlertRow key={alert.id} alert={alert} />
+        <AlertLogRow key={alert.id} alert={alert} onOpenBridge={openBridge} />
       ))}
     </Section>
   );
@@ -78,7 +83,7 @@ export function AlertsTab() {
       <FlatList
         data={days}
         keyExtractor={(day) => day.title}
-        renderItem={renderDay}
+        renderItem={({ item }) => <AlertDaySection day={item} />}
         initialNumToRender={INITIAL_DAY_COUNT}
         renderScrollComponent={(props) => <ScreenBody {...props} />}
         ListHeaderComponentStyle={styles.header}

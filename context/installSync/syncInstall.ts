@@ -26,8 +26,8 @@ type SyncInput = {
 type Collection<Value> = {
   name: "subscriptions" | "activities";
   desiredValues: Record<string, Value>;
-  put(id: string, value: Value): Promise<void>;
-  remove(id: string): Promise<void>;
+  putEntry(id: string, value: Value): Promise<void>;
+  removeEntry(id: string): Promise<void>;
 };
 
 /**
@@ -36,13 +36,13 @@ type Collection<Value> = {
  */
 async function syncCollection<Value>(
   recordStore: RecordStore,
-  { name, desiredValues, put, remove }: Collection<Value>,
+  { name, desiredValues, putEntry, removeEntry }: Collection<Value>,
 ): Promise<boolean> {
   const getBodies = () => recordStore.getState()[name];
 
   async function sendChange(id: string, value?: Value): Promise<void> {
     recordStore.setState({ [name]: { ...getBodies(), [id]: null } });
-    await (value === undefined ? remove(id) : put(id, value));
+    await (value === undefined ? removeEntry(id) : putEntry(id, value));
     const bodies = { ...getBodies() };
     if (value === undefined) delete bodies[id];
     else bodies[id] = JSON.stringify(value);
@@ -105,14 +105,14 @@ export async function syncInstall(input: SyncInput): Promise<boolean> {
     syncCollection(recordStore, {
       name: "subscriptions",
       desiredValues: desired.subscriptions,
-      put: gateway.subscribe,
-      remove: gateway.unsubscribe,
+      putEntry: gateway.subscribe,
+      removeEntry: gateway.unsubscribe,
     }),
     syncCollection(recordStore, {
       name: "activities",
       desiredValues: desired.activities,
-      put: gateway.registerActivity,
-      remove: gateway.unregisterActivity,
+      putEntry: gateway.registerActivity,
+      removeEntry: gateway.unregisterActivity,
     }),
   ]);
   const lacksToken = hasSubscriptions && pushToken === null;

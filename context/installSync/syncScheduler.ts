@@ -5,14 +5,14 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 export type SyncScheduler = {
   /** Runs now, or once more after the run in progress. */
-  request(): void;
-  /** Cancels the retry and the requested run. A later `request` resumes. */
-  stop(): void;
+  requestSync(): void;
+  /** Cancels the retry and the requested run. A later `requestSync` resumes. */
+  stopSync(): void;
 };
 
-/** Runs `sync` one call at a time, and retries while it resolves to false. */
+/** Runs `performSync` one call at a time, and retries while it resolves to false. */
 export function createSyncScheduler(
-  sync: () => Promise<boolean>,
+  performSync: () => Promise<boolean>,
 ): SyncScheduler {
   let isRunning = false;
   let isRequested = false;
@@ -20,29 +20,29 @@ export function createSyncScheduler(
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function run(): Promise<void> {
+  async function runSync(): Promise<void> {
     isRunning = true;
     isRequested = false;
-    const isComplete = await sync();
+    const isComplete = await performSync();
     isRunning = false;
     if (isComplete) retryDelayMs = INITIAL_RETRY_DELAY_MS;
     if (isStopped) return;
-    if (isRequested) return run();
+    if (isRequested) return runSync();
     if (isComplete) return;
-    retryTimer = setTimeout(request, retryDelayMs);
+    retryTimer = setTimeout(requestSync, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
-  function request(): void {
+  function requestSync(): void {
     clearTimeout(retryTimer);
     isStopped = false;
     isRequested = true;
-    if (!isRunning) void run();
+    if (!isRunning) void runSync();
   }
 
   return {
-    request,
-    stop() {
+    requestSync,
+    stopSync() {
       clearTimeout(retryTimer);
       isStopped = true;
     },

@@ -16,7 +16,7 @@ function listServerBridgeIds(app: RenderedApp): string[] {
   return Object.keys(getServerInstall(app).subscriptions);
 }
 
-async function subscribe({ isOnline = true } = {}) {
+async function renderSubscription({ isOnline = true } = {}) {
   const app = await renderApp();
   await app.updateDevice({ isOnline });
   await pressNotify(app);
@@ -26,19 +26,19 @@ async function subscribe({ isOnline = true } = {}) {
 
 describe("offline", () => {
   test("a change shows as pending", async () => {
-    await subscribe({ isOnline: false });
+    await renderSubscription({ isOnline: false });
     expect(screen.getByText(PENDING_TEXT)).toBeOnTheScreen();
   });
 
   test("a confirmed subscription does not show as pending", async () => {
-    const app = await subscribe();
+    const app = await renderSubscription();
     await app.updateDevice({ isOnline: false });
     await app.restart("bascule://alerts");
     expect(screen.queryByText(PENDING_TEXT)).toBeNull();
   });
 
   test("a change survives a restart and is sent on reconnection", async () => {
-    const app = await subscribe({ isOnline: false });
+    const app = await renderSubscription({ isOnline: false });
     await app.restart("bascule://alerts");
     await app.updateDevice({ isOnline: true });
     expect(listServerBridgeIds(app)).toEqual(["carlton-st"]);
@@ -46,7 +46,7 @@ describe("offline", () => {
   });
 
   test("a removal survives a restart and is sent on reconnection", async () => {
-    const app = await subscribe();
+    const app = await renderSubscription();
     await app.updateDevice({ isOnline: false });
     await pressNotify(app);
     await app.restart();
@@ -55,7 +55,7 @@ describe("offline", () => {
   });
 
   test("only the last of several changes is sent", async () => {
-    const app = await subscribe({ isOnline: false });
+    const app = await renderSubscription({ isOnline: false });
     await pressControl("Alerts for Carlton St", "switch");
     await pressControl("Alerts for Carlton St", "switch");
     await app.updateDevice({ isOnline: true });
@@ -104,20 +104,20 @@ describe("when the server fails", () => {
 
 describe("the install", () => {
   test("is restored with its subscriptions after the server lost it", async () => {
-    const app = await subscribe();
+    const app = await renderSubscription();
     app.installApi.installs.clear();
     await changeInBackground(app, {});
     expect(listServerBridgeIds(app)).toEqual(["carlton-st"]);
   });
 
   test("is registered again when the token changes", async () => {
-    const app = await subscribe();
+    const app = await renderSubscription();
     await app.updateDevice({ pushToken: "new-token" });
     expect(getServerInstall(app).pushToken).toBe("new-token");
   });
 
   test("keeps its token while the system gives none", async () => {
-    const app = await subscribe();
+    const app = await renderSubscription();
     jest.spyOn(app.services.pushGateway, "getToken").mockResolvedValue(null);
     await app.restart();
     expect(getServerInstall(app).pushToken).toBe(

@@ -22,7 +22,7 @@ export function useInstallSync(): void {
   const requestSyncRef = useRef(() => {});
 
   useEffect(() => {
-    async function sync(): Promise<boolean> {
+    async function performSync(): Promise<boolean> {
       const hasWidgets = await widgets.hasWidgets().catch(() => false);
       const { installId } = desiredRef.current;
       const isComplete = await syncInstall({
@@ -39,16 +39,16 @@ export function useInstallSync(): void {
       return isComplete;
     }
 
-    const { request, stop } = createSyncScheduler(sync);
-    requestSyncRef.current = request;
+    const { requestSync, stopSync } = createSyncScheduler(performSync);
+    requestSyncRef.current = requestSync;
     const removeListeners = [
-      pushGateway.onTokenChange(request),
-      isOnline.subscribe(() => isOnline.getValue() && request()),
-      isForeground.subscribe(() => isForeground.getValue() && request()),
+      pushGateway.onTokenChange(requestSync),
+      isOnline.subscribe(() => isOnline.getValue() && requestSync()),
+      isForeground.subscribe(() => isForeground.getValue() && requestSync()),
     ];
     return () => {
       removeListeners.forEach((removeListener) => removeListener());
-      stop();
+      stopSync();
     };
   }, [
     pushGateway,

@@ -31,7 +31,7 @@ test("a minute of the day follows the 12-hour setting", () => {
 
 test("the default options read as any time", () => {
   expect(formatSubscriptionOptions(DEFAULT_SUBSCRIPTION_OPTIONS, ENGLISH)).toBe(
-    "Closes, reopens · any time",
+    "Closes, reopens\u00A0· any time",
   );
 });
 
@@ -42,5 +42,5 @@ test("the summary names the early warning and the schedule", () => {
   };
   expect(
     formatSubscriptionOptions({ includesClosingSoon: true, schedule }, ENGLISH),
-  ).toBe("With early warning · Mon–Fri 07:00\u2060–\u206009:00");
+  ).toBe("With early warning\u00A0· Mon–Fri 07:00\u2060–\u206009:00");
 });

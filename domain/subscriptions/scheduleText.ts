@@ -81,9 +81,9 @@ export function formatSubscriptionOptions(
   const kinds = includesClosingSoon
     ? messages.withEarlyWarning
     : messages.closesAndReopens;
-  if (schedule === null) return `${kinds} · ${messages.anyTime}`;
+  if (schedule === null) return `${kinds}\u00A0· ${messages.anyTime}`;
   const ranges = schedule.timeRanges
     .map((range) => formatTimeRange(range, timeFormat))
     .join(", ");
-  return `${kinds} · ${formatWeekdays(schedule.weekdays, timeFormat)} ${ranges}`;
+  return `${kinds}\u00A0· ${formatWeekdays(schedule.weekdays, timeFormat)} ${ranges}`;
 }

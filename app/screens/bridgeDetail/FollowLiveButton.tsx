@@ -26,14 +26,14 @@ function StartLiveButton({ bridgeId }: { bridgeId: string }) {
   const bridgeName = useBridgeName(bridgeId);
   const liveViews = useLiveViews((state) => state.liveViews);
   const endLiveView = useEndLiveView();
-  const { start, error, dismissError } = useStartLiveView(bridgeId);
+  const { requestStart, error, dismissError } = useStartLiveView(bridgeId);
 
   return (
     <>
       <ActionButton
         icon="radio-outline"
         label={messages.followLive}
-        onPress={start}
+        onPress={requestStart}
         style={styles.button}
       />
       <SystemSettingsSheet
@@ -68,7 +68,7 @@ function StartLiveButton({ bridgeId }: { bridgeId: string }) {
             <LiveViewRow
               key={liveView.activityId}
               bridgeId={liveView.bridgeId}
-              onEnd={() => endLiveView(liveView.activityId).then(start)}
+              onEnd={() => endLiveView(liveView.activityId).then(requestStart)}
             />
           ))}
         </Section>

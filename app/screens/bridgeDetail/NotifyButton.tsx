@@ -22,7 +22,8 @@ export function NotifyButton({ bridgeId }: { bridgeId: string }) {
   const { playHaptic, isOnline } = useServices();
   const bridgeName = useBridgeName(bridgeId);
   const subscription = useSubscription(bridgeId);
-  const { enable, pause, remove } = useSubscriptions((state) => state);
+  const { enableSubscription, pauseSubscription, removeSubscription } =
+    useSubscriptions((state) => state);
   const permission = useNotificationPermission((state) => state.permission);
   const isPending = usePendingChanges().bridgeIds.includes(bridgeId);
   // Without permission no alert arrives, so the button must not look on.
@@ -34,14 +35,15 @@ export function NotifyButton({ bridgeId }: { bridgeId: string }) {
   }
 
   const turnOn = usePermissionGate(() => {
-    enable(bridgeId);
+    enableSubscription(bridgeId);
     confirmChange(messages.notifyOn(bridgeName));
   });
 
   function turnOff() {
     // Pausing keeps a schedule that took the user time to enter.
-    if (subscription && hasCustomOptions(subscription)) pause(bridgeId);
-    else remove(bridgeId);
+    if (subscription && hasCustomOptions(subscription))
+      pauseSubscription(bridgeId);
+    else removeSubscription(bridgeId);
     confirmChange(messages.notifyOff(bridgeName));
   }
 
@@ -55,7 +57,7 @@ export function NotifyButton({ bridgeId }: { bridgeId: string }) {
         label={messages.notify}
         icon={isPending ? "cloud-offline-outline" : bellIcon}
         variant={isOn ? "selected" : "outlined"}
-        onPress={isOn ? turnOff : turnOn.run}
+        onPress={isOn ? turnOff : turnOn.runAction}
         style={styles.button}
       />
       <SystemSettingsSheet
@@ -66,7 +68,7 @@ export function NotifyButton({ bridgeId }: { bridgeId: string }) {
           title: messages.permissionTitle,
           message: messages.permissionMessage,
         }}
-        onClose={turnOn.dismiss}
+        onClose={turnOn.dismissRefusal}
       />
     </>
   );

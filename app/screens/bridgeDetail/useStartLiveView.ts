@@ -13,7 +13,7 @@ import { useToast } from "@/hooks/useToast";
 type StartError = "permission_refused" | "disabled" | "limit_reached";
 
 type LiveViewStarter = {
-  start: () => Promise<void>;
+  requestStart: () => Promise<void>;
   /** The reason for which the last start was refused, until it is dismissed. */
   error: StartError | null;
   dismissError: () => void;
@@ -25,7 +25,7 @@ export function useStartLiveView(bridgeId: string): LiveViewStarter {
   const { pushGateway, playHaptic, isOnline } = useServices();
   const content = useActivityContent(bridgeId);
   const getNowMs = useFeed((state) => state.getNowMs);
-  const startLiveView = useLiveViews((state) => state.start);
+  const startLiveView = useLiveViews((state) => state.startLiveView);
   const [error, setError] = useState<StartError | null>(null);
 
   async function startActivity() {
@@ -50,12 +50,12 @@ export function useStartLiveView(bridgeId: string): LiveViewStarter {
   });
 
   return {
-    start: pushGateway.activitiesRequirePermission()
-      ? permissionGate.run
+    requestStart: pushGateway.activitiesRequirePermission()
+      ? permissionGate.runAction
       : startActivity,
     error: permissionGate.isRefused ? "permission_refused" : error,
     dismissError() {
-      permissionGate.dismiss();
+      permissionGate.dismissRefusal();
       setError(null);
     },
   };

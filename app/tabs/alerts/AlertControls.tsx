@@ -21,7 +21,9 @@ function NotificationPermissionCard() {
   const messages = useMessages(ALERT_SCREEN_MESSAGES);
   const { openSettings } = useMessages(COMMON_MESSAGES);
   const { openSystemSettings } = useServices();
-  const { permission, request } = useNotificationPermission((state) => state);
+  const { permission, requestPermission } = useNotificationPermission(
+    (state) => state,
+  );
   const expectsAlerts = useSubscriptions(({ subscriptions }) =>
     subscriptions.some(({ enabled }) => enabled),
   );
@@ -35,7 +37,7 @@ function NotificationPermissionCard() {
       message={messages.permissionMessage}
       action={
         canPrompt
-          ? { label: messages.allowNotifications, onPress: request }
+          ? { label: messages.allowNotifications, onPress: requestPermission }
           : { label: openSettings, onPress: openSystemSettings }
       }
     />

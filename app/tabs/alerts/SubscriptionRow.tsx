@@ -29,17 +29,18 @@ export function SubscriptionRow({
   const toast = useToast();
   const { playHaptic } = useServices();
   const bridgeName = useBridgeName(bridgeId);
-  const { enable, pause, remove } = useSubscriptions((state) => state);
+  const { enableSubscription, pauseSubscription, removeSubscription } =
+    useSubscriptions((state) => state);
   const [isEditing, setIsEditing] = useState(false);
 
   function setIsEnabled(isEnabled: boolean) {
     playHaptic();
-    if (isEnabled) enable(bridgeId);
-    else pause(bridgeId);
+    if (isEnabled) enableSubscription(bridgeId);
+    else pauseSubscription(bridgeId);
   }
 
   function deleteSubscription() {
-    remove(bridgeId);
+    removeSubscription(bridgeId);
     toast.showSuccess(messages.deleted(bridgeName));
   }
 

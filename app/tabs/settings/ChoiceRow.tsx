@@ -34,7 +34,7 @@ export function ChoiceRow<Value extends string>({
       <ListRow
         leading={<IconBadge icon={icon} />}
         title={title}
-        value={options.find(({ value }) => value === selectedValue)?.label}
+        subtitle={options.find(({ value }) => value === selectedValue)?.label}
         onPress={() => setIsChoosing(true)}
       />
       <Sheet

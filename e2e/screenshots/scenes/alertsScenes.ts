@@ -18,6 +18,7 @@ import {
 } from "@/dev/builders/domainBuilders";
 
 import type { Scene, SceneSession } from "../scene";
+import { waitForSheet } from "../waitForSheet";
 
 const DAY_MINUTES = 24 * 60;
 const LIVE_BRIDGE_IDS = ["victoria-upstream", "main-st", "larocque"];
@@ -135,12 +136,7 @@ function pressFollowLive({ page, locale }: SceneSession) {
 function openSheet(press: (session: SceneSession) => Promise<void>) {
   return async (session: SceneSession) => {
     await press(session);
-    // A trial click waits until its target has stopped moving.
-    await session.page
-      .getByRole("dialog")
-      .getByRole("heading")
-      .first()
-      .click({ trial: true });
+    await waitForSheet(session.page);
   };
 }
 
@@ -208,6 +204,7 @@ export const SCENES: Scene[] = [
     }),
     async prepare(session) {
       await getRow(session, /Main/).click();
+      await waitForSheet(session.page);
       const name = ALERT_OPTION_MESSAGES[session.locale].rangeEnd(1);
       await session.page.getByRole("button", { name }).click();
     },

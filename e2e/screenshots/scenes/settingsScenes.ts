@@ -3,6 +3,7 @@ import { SETTINGS_MESSAGES } from "@bascule/domain/messages/settingsMessages";
 import { platformSchema } from "@bascule/domain/schemas/install";
 
 import type { Scene, SceneSession } from "../scene";
+import { waitForSheet } from "../waitForSheet";
 
 const TOAST_DURATION_MS = 5000;
 
@@ -43,7 +44,7 @@ export const SCENES: Scene[] = [
     device: { widgetSelections: ["carlton-st"] },
     async prepare(session) {
       await pressButton(session, "clearData");
-      await session.page.getByRole("dialog").waitFor();
+      await waitForSheet(session.page);
       await session.updateDevice({ isOnline: false });
       await pressButton(session, "clearConfirm");
       const { cleared } = SETTINGS_MESSAGES[session.locale];
