@@ -10,22 +10,19 @@ type InstallState = {
   reset: () => void;
 };
 
-export const {
-  StoreProvider: InstallProvider,
-  useStoreSelector: useInstall,
-  useStoreApi: useInstallStore,
-} = createStoreContext("install", async (dependencies) => {
-  const { generateId } = dependencies.services;
-  const store = await loadPersistedStore<InstallState>(dependencies, {
-    key: "install",
-    version: 1,
-    schema: z.object({ installId: z.uuid() }),
-    createState: (set) => ({
-      installId: generateId(),
-      reset: () => set({ installId: generateId() }),
-    }),
+export const { StoreProvider: InstallProvider, useStoreSelector: useInstall } =
+  createStoreContext("install", async (dependencies) => {
+    const { generateId } = dependencies.services;
+    const store = await loadPersistedStore<InstallState>(dependencies, {
+      key: "install",
+      version: 1,
+      schema: z.object({ installId: z.uuid() }),
+      createState: (set) => ({
+        installId: generateId(),
+        reset: () => set({ installId: generateId() }),
+      }),
+    });
+    // Only a change is saved, and the generated default must be stored too.
+    store.setState({});
+    return store;
   });
-  // Only a change is saved, and the generated default must be stored too.
-  store.setState({});
-  return store;
-});

@@ -20,7 +20,6 @@ export type KeyValueStorage = {
 
 /** Everything that the app needs from the phone and the server. */
 export type AppServices = {
-  apiUrl: string;
   appVersion: string;
   /** The device's clock. Ages and countdowns use `useNowMs` instead. */
   clock: Clock;

@@ -23,7 +23,6 @@ import { createDeviceWidgetService } from "./widgets/deviceWidgetService";
 export function createDeviceServices(apiUrl: string): AppServices {
   const httpClient = createHttpClient(apiUrl);
   return {
-    apiUrl,
     appVersion: Constants.expoConfig?.version ?? "",
     clock: Date.now,
     generateId: randomUUID,

@@ -11,9 +11,7 @@ import { useTimeFormat } from "@/hooks/useMessages";
  * The text of the offline or stale banner, or null when there is none. With a
  * `regionId`, only that region's age counts.
  */
-export function useFeedBannerMessage(
-  regionId: string | null = null,
-): string | null {
+function useFeedBannerMessage(regionId: string | null = null): string | null {
   const timeFormat = useTimeFormat();
   return useFeed((state) => {
     const { bridgesById, connection, regions, nowMs } = state;

@@ -35,7 +35,7 @@ export type BridgeIllustrationProps = {
 const SPANS = { bascule: BasculeSpan, vertical_lift: VerticalLiftSpan };
 
 const MOVEMENT_TIMING = {
-  duration: 1400,
+  duration: 1000,
   easing: Easing.inOut(Easing.cubic),
   reduceMotion: ReduceMotion.System,
 };

@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -47,7 +47,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-export function Sheet({
+function SheetModal({
   isVisible,
   title,
   subtitle,
@@ -132,6 +132,20 @@ export function Sheet({
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/**
+ * Mounts a new modal for each opening, because the library ignores `present`
+ * on a modal that is still closing.
+ */
+export function Sheet(props: SheetProps) {
+  const [wasVisible, setWasVisible] = useState(false);
+  const [openingCount, setOpeningCount] = useState(0);
+  if (props.isVisible !== wasVisible) {
+    setWasVisible(props.isVisible);
+    if (props.isVisible) setOpeningCount(openingCount + 1);
+  }
+  return openingCount > 0 && <SheetModal key={openingCount} {...props} />;
 }
 
 const styles = StyleSheet.create({

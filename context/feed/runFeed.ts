@@ -7,7 +7,7 @@ import type { FeedConnector } from "./feedConnection";
 import type { FeedState } from "./feedStore";
 
 export const CLOCK_TICK_INTERVAL_MS = 5 * SECOND_MS;
-export const CACHE_SAVE_INTERVAL_MS = MINUTE_MS;
+const CACHE_SAVE_INTERVAL_MS = MINUTE_MS;
 
 /**
  * Runs the connection, the shared clock and the cache timer while the app is

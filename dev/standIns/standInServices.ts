@@ -35,7 +35,6 @@ export function createStandInServices({
 }: StandInOptions): AppServices {
   const httpClient = createSimulatedHttpClient(device, apiUrl);
   return {
-    apiUrl,
     appVersion: version,
     clock: () => Date.now(),
     generateId: randomUUID,

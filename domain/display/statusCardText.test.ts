@@ -71,7 +71,7 @@ test("a closure past its median gives the end of the range", () => {
 test("an unobserved start is given as the reason for no estimate", () => {
   const bridge = buildClosedBridge({ closedAt: null, predictedReopenAt: null });
   expect(getText(bridge).notes[0]).toBe(
-    "We didn’t see when this closure began.",
+    "We didn’t see when this closure began",
   );
 });
 

@@ -144,6 +144,16 @@ export const SCENES: Scene[] = [
   ),
   buildScene("unknown", buildBridge({ updatedAt: getTestInstant(-8) })),
   buildScene("rail-only", buildBridge({ id: "cp-railway-7a" }), []),
+  {
+    name: "detail-crash-recovery",
+    async prepare({ page }) {
+      // Bridge detail formats a distance with this method, and the list does not.
+      await page.evaluate(
+        "Number.prototype.toLocaleString = () => { throw new Error('Scripted failure') }; undefined",
+      );
+      await page.getByRole("button", { name: /Carlton/ }).click();
+    },
+  },
   { name: "detail-not-found", path: "/bridge/no-such-bridge" },
   {
     name: "detail-loading",
