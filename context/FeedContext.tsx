@@ -34,7 +34,7 @@ function FeedRunner({ children }: { children: ReactNode }) {
     [store, connector, services],
   );
   return (
-    <RefreshFeedContext value={connector.connect}>
+    <RefreshFeedContext value={connector.openConnection}>
       {children}
     </RefreshFeedContext>
   );

@@ -39,7 +39,7 @@ async function createFixture() {
     getCarlton: () => store.getState().bridgesById["carlton-st"],
     getListener: () => [...feed.listeners][0]!,
     async connect() {
-      void connector.connect();
+      void connector.openConnection();
       await jest.advanceTimersByTimeAsync(0);
     },
   };
@@ -158,7 +158,7 @@ test("does not retry after it is disconnected", async () => {
   const { feed, connector, connect } = await createFixture();
   feed.fault = "unreachable";
   await connect();
-  connector.disconnect();
+  connector.closeConnection();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
   expect(feed.connectionCount).toBe(1);
 });

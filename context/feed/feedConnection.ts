@@ -27,11 +27,11 @@ export function getRetryDelayMs(failureCount: number, jitter: number): number {
 
 export type FeedConnector = {
   /** Replaces the connection now. Resolves when its snapshot request ends. */
-  connect: () => Promise<void>;
-  disconnect: () => void;
+  openConnection: () => Promise<void>;
+  closeConnection: () => void;
 };
 
-/** Keeps one connection open between `connect` and `disconnect`. */
+/** Keeps one connection open between `openConnection` and `closeConnection`. */
 export function createFeedConnector(
   store: StoreApi<FeedState>,
   { feedSource, isOnline }: Pick<AppServices, "feedSource" | "isOnline">,
@@ -50,7 +50,7 @@ export function createFeedConnector(
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect() {
+  function closeConnection() {
     generation += 1;
     clearTimeout(timer);
     closeSocket?.();
@@ -107,12 +107,12 @@ export function createFeedConnector(
   }
 
   return {
-    connect() {
-      disconnect();
+    openConnection() {
+      closeConnection();
       failureCount = 0;
       feed.setConnection(isOnline.getValue() ? "connecting" : "offline");
       return startAttempt();
     },
-    disconnect,
+    closeConnection,
   };
 }

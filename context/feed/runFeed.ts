@@ -21,19 +21,19 @@ export function runFeed(
   const feed = store.getState();
   let intervals: ReturnType<typeof setInterval>[] = [];
 
-  function stop() {
+  function stopFeed() {
     intervals.forEach(clearInterval);
-    connector.disconnect();
+    connector.closeConnection();
   }
 
   function applyForegroundState() {
-    stop();
+    stopFeed();
     if (isForeground.getValue()) {
       intervals = [
         setInterval(feed.tickClock, CLOCK_TICK_INTERVAL_MS),
         setInterval(feed.saveCache, CACHE_SAVE_INTERVAL_MS),
       ];
-      void connector.connect();
+      void connector.openConnection();
     } else {
       feed.setConnection("suspended");
       feed.saveCache();
@@ -43,13 +43,13 @@ export function runFeed(
   const unsubscribeFromForeground =
     isForeground.subscribe(applyForegroundState);
   const unsubscribeFromNetwork = isOnline.subscribe(() => {
-    if (isForeground.getValue()) void connector.connect();
+    if (isForeground.getValue()) void connector.openConnection();
   });
   applyForegroundState();
 
   return () => {
     unsubscribeFromForeground();
     unsubscribeFromNetwork();
-    stop();
+    stopFeed();
   };
 }

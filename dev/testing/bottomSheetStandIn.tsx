@@ -54,11 +54,11 @@ export function BottomSheetModal({ ref, onDismiss, children }: ModalProps) {
   }));
   useEffect(() => {
     if (!isPresented) return;
-    function dismiss() {
+    function dismissSheet() {
       setIsPresented(false);
       onDismiss();
     }
-    const sheet = { id, content: children, dismiss };
+    const sheet = { id, content: children, dismiss: dismissSheet };
     usePresentedSheets.setState((sheets) => [...sheets, sheet], true);
     return () =>
       usePresentedSheets.setState(

@@ -32,13 +32,13 @@ function dispatchFrame(data: unknown, listener: FeedListener): boolean {
 function openSocket(url: string, installId: string, listener: FeedListener) {
   const socket = new WebSocket(url);
 
-  function disconnect() {
+  function closeSocket() {
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
   }
 
   function handleFailure() {
-    disconnect();
+    closeSocket();
     listener.onClose();
   }
 
@@ -50,7 +50,7 @@ function openSocket(url: string, installId: string, listener: FeedListener) {
     if (!dispatchFrame(data, listener)) handleFailure();
   };
   socket.onclose = handleFailure;
-  return disconnect;
+  return closeSocket;
 }
 
 export function createServerFeedSource(httpClient: AxiosInstance): FeedSource {

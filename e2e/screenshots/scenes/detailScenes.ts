@@ -146,6 +146,7 @@ export const SCENES: Scene[] = [
   buildScene("rail-only", buildBridge({ id: "cp-railway-7a" }), []),
   {
     name: "detail-crash-recovery",
+    snapshot: buildSnapshot({ bridges: [CLOSED_BRIDGE] }),
     async prepare({ page }) {
       // Bridge detail formats a distance with this method, and the list does not.
       await page.evaluate(
