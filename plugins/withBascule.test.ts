@@ -161,6 +161,12 @@ describe("the iOS extension", () => {
 describe("the iOS app", () => {
   const getInfoPlist = () => prebuild.getIosTarget("app").infoPlist;
 
+  test("has no CarPlay scene, entitlement or source by default", () => {
+    expect(JSON.stringify(prebuild.getIosTarget("app"))).not.toMatch(
+      /carplay|CPTemplate/i,
+    );
+  });
+
   test("supports Live Activities with frequent pushes", () => {
     expect(getInfoPlist()).toMatchObject({
       NSSupportsLiveActivities: true,
@@ -228,6 +234,7 @@ describe("the Android app", () => {
       "ACCESS_FINE_LOCATION",
       "INTERNET",
       "VIBRATE",
+      "androidx.car.app.MAP_TEMPLATES",
     ]);
   });
 

@@ -1,6 +1,8 @@
 import { withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
 
 import type { BuildSettings } from "./buildSettings";
+import { withAndroidAuto } from "./car/withAndroidAuto";
+import { withCarPlay } from "./car/withCarPlay";
 import { withNearestButton } from "./nearestButton/withNearestButton";
 import { withWidgets } from "./widgets/withWidgets";
 import { withNavigationApps } from "./withNavigationApps";
@@ -25,5 +27,7 @@ export const withBascule: ConfigPlugin<BuildSettings> = (config, settings) => {
   config = withNavigationApps(config);
   config = withPrivacyManifests(config);
   config = withWidgets(config, settings);
+  config = withAndroidAuto(config);
+  if (settings.isCarPlayEnabled) config = withCarPlay(config);
   return withNearestButton(config);
 };

@@ -7,6 +7,7 @@ import {
   renderActivityGallery,
   renderActivitySection,
 } from "../surfaces/activityGallery";
+import { renderCarGallery, renderCarPreview } from "../surfaces/carGallery";
 import { renderSurfacePage } from "../surfaces/surfacePage";
 import {
   renderWidgetGallery,
@@ -46,6 +47,10 @@ async function fetchDisplayStatus(serverUrl: string) {
   return displayStatusSchema.parse(await response.json());
 }
 
+function getPermittedPosition({ locationPermission, position }: DeviceState) {
+  return locationPermission === "granted" ? position : null;
+}
+
 async function renderInstalledWidgets(
   device: DeviceState,
   serverUrl: string,
@@ -55,8 +60,18 @@ async function renderInstalledWidgets(
       device.widgetSelections.length > 0
         ? device.widgetSelections
         : ["carlton-st", "nearest"],
-    lastLocation:
-      device.locationPermission === "granted" ? device.position : null,
+    lastLocation: getPermittedPosition(device),
+    uses24HourClock: device.uses24HourClock,
+    nowMs: Date.now(),
+  });
+}
+
+async function renderCarScreens(
+  device: DeviceState,
+  serverUrl: string,
+): Promise<string> {
+  return renderCarPreview(await fetchDisplayStatus(serverUrl), {
+    position: getPermittedPosition(device),
     uses24HourClock: device.uses24HourClock,
     nowMs: Date.now(),
   });
@@ -71,6 +86,7 @@ export const SURFACES: Record<string, Surface> = {
     renderGallery: renderWidgetGallery,
     renderPreview: renderInstalledWidgets,
   },
+  car: { renderGallery: renderCarGallery, renderPreview: renderCarScreens },
 };
 
 export const SURFACE_NAMES = Object.keys(SURFACES);

@@ -12,7 +12,7 @@ const FONT_FACES = {
   700: "700Bold",
 };
 
-const APPROXIMATION_NOTICE =
+const LAYOUT_NOTICE =
   "Approximation: the real layouts, run in the widget extension’s JavaScript runtime and drawn as HTML. " +
   "A phone uses SwiftUI, its own typeface and its own symbols.";
 
@@ -116,13 +116,17 @@ export function renderSection(heading: string, figures: string[]): string {
  * A self-contained HTML document, labelled as an approximation. Once the body
  * has `data-fitted`, each text that does not fit has `data-truncated`.
  */
-export function renderSurfacePage(title: string, bodyHtml: string): string {
+export function renderSurfacePage(
+  title: string,
+  bodyHtml: string,
+  notice = LAYOUT_NOTICE,
+): string {
   return `<!doctype html>
 <meta charset="utf-8">
 <title>${escapeHtml(title)}</title>
 <style>${renderFontFaces()}${PAGE_CSS}</style>
 <h1>${escapeHtml(title)}</h1>
-<p class="surface-notice">${APPROXIMATION_NOTICE}</p>
+<p class="surface-notice">${notice}</p>
 ${bodyHtml}
 <script>${FIT_TEXT_SCRIPT}</script>`;
 }

@@ -19,6 +19,10 @@ const DRAWINGS: Record<string, SymbolDrawing> = {
     kind: "line",
     path: "M7 4L3 20M17 4l4 16M12 4v2.5M12 10v3M12 17v3",
   },
+  map: {
+    kind: "line",
+    path: "M3 6l6-2 6 2 6-2v14l-6 2-6-2-6 2zM9 4v14M15 6v14",
+  },
   star: {
     kind: "line",
     path: "M12 3l2.7 6 6.3.6-4.8 4.3 1.4 6.4L12 17l-5.6 3.3 1.4-6.4L3 9.6 9.3 9z",

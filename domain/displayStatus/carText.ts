@@ -20,6 +20,12 @@ function buildEstimateText(
       STATUS_MESSAGES[locale].staleStatus[display.staleStatus];
     return buildTimedText(display.updatedAtMs, "date_and_time", formatMessage);
   }
+  if (display.status === "closing_soon") {
+    // The status label already has the verb.
+    return display.closingAtMs === null
+      ? null
+      : buildTimedText(display.closingAtMs, "time", (time) => `~${time}`);
+  }
   const answer = buildWidgetAnswer(display, locale);
   if (display.status === "open") return answer.footnote ?? null;
   if (answer.valueKind === "notice") return answer.value;
@@ -31,6 +37,10 @@ function buildDetailLine(
   locale: Locale,
 ): TimedText | null {
   if (display.status !== "closed") return null;
+  const { estimate } = display;
+  // "Work until May 7" already says that it is maintenance.
+  if (estimate.kind === "maintenance" && estimate.endsAtMs !== null)
+    return null;
   const qualifier = getStatusQualifier(display, locale);
   return qualifier === null
     ? (buildWidgetAnswer(display, locale).footnote ?? null)

@@ -120,7 +120,7 @@ describe("car text", () => {
     ],
     ["Closing soon", buildBridge({ status: "closing_soon" })],
     [
-      "Closing soon · Closes ~08:18",
+      "Closing soon · ~08:18",
       buildBridge({ status: "closing_soon", closingEtaAt: getTestInstant(4) }),
     ],
     ["Closed · Reopens ~08:21", buildClosedBridge()],
@@ -147,6 +147,16 @@ describe("car text", () => {
         getForm([buildClosedBridge({ isOverdue: true })]).car.detailLine,
       ),
     ).toBe("overdue");
+  });
+
+  test("maintenance with an end date has no detail line", () => {
+    const bridge = buildClosedBridge({
+      closureReason: "maintenance",
+      maintenanceWindows: [
+        { startsAt: getTestInstant(-6), endsAt: getTestInstant(600) },
+      ],
+    });
+    expect(getForm([bridge]).car.detailLine).toBeNull();
   });
 
   test("a closed bridge offers the best other crossing", () => {

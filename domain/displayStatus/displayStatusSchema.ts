@@ -124,7 +124,6 @@ const displayLabelsSchema = z.object({
     noOtherCrossing: z.string(),
     navigationFailed: z.string(),
     dismiss: z.string(),
-    refresh: z.string(),
     noLocation: z.string(),
     /** By the units setting, because it names the radius. */
     nothingNearby: z.object({ km: z.string(), mi: z.string() }),

@@ -38,8 +38,7 @@ const en = {
     noOtherCrossing: "No other crossing nearby",
     navigationFailed: "Navigation could not start",
     dismiss: "OK",
-    refresh: "Refresh",
-    noLocation: "Location unavailable",
+    noLocation: "Your location is unavailable",
     noData: {
       title: "No status yet",
       message: "Waiting for a connection.",
@@ -87,8 +86,7 @@ const fr: DisplayMessages = {
     noOtherCrossing: "Aucun autre passage à proximité",
     navigationFailed: "Impossible de lancer l’itinéraire",
     dismiss: "OK",
-    refresh: "Actualiser",
-    noLocation: "Position inconnue",
+    noLocation: "Votre position est inconnue",
     noData: {
       title: "Aucun état",
       message: "En attente d’une connexion.",
@@ -134,8 +132,7 @@ const es: DisplayMessages = {
     noOtherCrossing: "No hay otro cruce cerca",
     navigationFailed: "No se pudo iniciar la navegación",
     dismiss: "Aceptar",
-    refresh: "Actualizar",
-    noLocation: "Ubicación no disponible",
+    noLocation: "Tu ubicación no está disponible",
     noData: {
       title: "Aún sin datos",
       message: "Esperando una conexión.",

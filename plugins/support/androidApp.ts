@@ -33,27 +33,29 @@ function withMainDirectory(
   ]);
 }
 
-function readPackageName(sourcePath: string): string {
-  const packageName = /^package ([\w.]+)$/m.exec(
-    fs.readFileSync(sourcePath, "utf8"),
-  )?.[1];
+function getPackageName(source: string, sourcePath: string): string {
+  const packageName = /^package ([\w.]+)$/m.exec(source)?.[1];
   if (!packageName)
     throw new Error(`No package declaration in sourcePath ${sourcePath}`);
   return packageName;
 }
 
-/** Compiles the Kotlin files at the absolute `sourcePaths` into the app. */
+/**
+ * Compiles the Kotlin files at the absolute `sourcePaths` into the app. Their
+ * `import app.bascule.R` is rewritten, because `R` is in the configured package.
+ */
 export const withKotlinFiles: ConfigPlugin<string[]> = (config, sourcePaths) =>
   withMainDirectory(config, (mainDirectory) => {
     for (const sourcePath of sourcePaths) {
-      const packagePath = readPackageName(sourcePath).split(".");
-      fs.cpSync(
-        sourcePath,
-        path.join(
-          mainDirectory,
-          "java",
-          ...packagePath,
-          path.basename(sourcePath),
+      const source = fs.readFileSync(sourcePath, "utf8");
+      const packagePath = getPackageName(source, sourcePath).split(".");
+      const outputDirectory = path.join(mainDirectory, "java", ...packagePath);
+      fs.mkdirSync(outputDirectory, { recursive: true });
+      fs.writeFileSync(
+        path.join(outputDirectory, path.basename(sourcePath)),
+        source.replace(
+          /^import app\.bascule\.R$/m,
+          `import ${config.android?.package}.R`,
         ),
       );
     }
