@@ -46,7 +46,7 @@ const en: GuideMessages = {
         steps: [
           "Before you leave, connect your iPhone to CarPlay.",
           "Tap Follow live on a closed bridge. With iOS 26, the countdown shows in the car.",
-          "To keep a bridge in view, add the Bascule widget in Settings › General › CarPlay.",
+          "With iOS 26, you can also add the Bascule widget in Settings › General › CarPlay.",
         ],
         tip: "If Bascule is among your car’s apps, open it to see the bridges by distance and navigate to another crossing.",
       },
@@ -118,7 +118,7 @@ const fr: GuideMessages = {
         steps: [
           "Avant de partir, connectez votre iPhone à CarPlay.",
           "Touchez Suivre en direct sur un pont fermé. Avec iOS 26, le compte à rebours s’affiche dans l’auto.",
-          "Pour garder un pont à l’œil, ajoutez le widget Bascule dans Réglages › Général › CarPlay.",
+          "Avec iOS 26, vous pouvez aussi ajouter le widget Bascule dans Réglages › Général › CarPlay.",
         ],
         tip: "Si Bascule figure parmi les apps de l’auto, ouvrez-la pour voir les ponts par distance et rejoindre un autre passage.",
       },
@@ -190,7 +190,7 @@ const es: GuideMessages = {
         steps: [
           "Antes de salir, conecta tu iPhone a CarPlay.",
           "Toca Seguir en vivo en un puente cerrado. Con iOS 26, la cuenta regresiva aparece en el auto.",
-          "Para tener un puente a la vista, agrega el widget de Bascule en Configuración › General › CarPlay.",
+          "Con iOS 26, también puedes agregar el widget de Bascule en Configuración › General › CarPlay.",
         ],
         tip: "Si Bascule está entre las apps de tu auto, ábrela para ver los puentes por distancia e ir a otro cruce.",
       },
