@@ -1,5 +1,6 @@
 import { BRIDGE_LIST_MESSAGES } from "@bascule/domain/messages/bridgeListMessages";
 import { COMMON_MESSAGES } from "@bascule/domain/messages/commonMessages";
+import { useWindowDimensions } from "react-native";
 
 import { FeedPlaceholder } from "@/app/shared/FeedPlaceholder";
 import { ScreenBody } from "@/components/ScreenBody";
@@ -11,12 +12,13 @@ import { useMessages } from "@/hooks/useMessages";
 
 import { MapScreen } from "./map/MapScreen";
 
-const SKELETON_HEIGHT = 420;
+const SKELETON_HEIGHT_FRACTION = 0.68;
 
 /** The map, or the reason why there is no bridge to put on it yet. */
 export function MapTab() {
   const { tabs } = useMessages(COMMON_MESSAGES);
   const { loading } = useMessages(BRIDGE_LIST_MESSAGES);
+  const { height } = useWindowDimensions();
   const hasBridges = useFeed(
     (state) => Object.keys(state.bridgesById).length > 0,
   );
@@ -28,7 +30,7 @@ export function MapTab() {
           skeleton={
             <Skeleton label={loading}>
               <SkeletonBlock
-                height={SKELETON_HEIGHT}
+                height={height * SKELETON_HEIGHT_FRACTION}
                 borderRadius={RADII.card}
               />
             </Skeleton>

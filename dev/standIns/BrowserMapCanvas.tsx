@@ -1,4 +1,3 @@
-/// <reference types="expo/types" />
 import "maplibre-gl/dist/maplibre-gl.css";
 
 import { CENTER_BOUNDS, MAX_ZOOM, MIN_ZOOM } from "@bascule/domain/map/camera";

@@ -17,7 +17,7 @@ const en = {
 
 const fr: typeof en = {
   title: "Autres passages",
-  neverLifts: "Ne se lève jamais",
+  neverLifts: "Passage fixe",
   location: (distance, point) => `${distance} ${formatFrenchDirection(point)}`,
   vesselReachesNext: "Le même navire y passe ensuite",
   sameVessel: "Même navire",
@@ -30,7 +30,7 @@ const fr: typeof en = {
 
 const es: typeof en = {
   title: "Otros cruces",
-  neverLifts: "Nunca se levanta",
+  neverLifts: "Paso fijo",
   location: (distance, point) => `${distance} al ${COMPASS_MESSAGES.es[point]}`,
   vesselReachesNext: "El mismo barco llega después",
   sameVessel: "Mismo barco",
