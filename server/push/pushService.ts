@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from "@bascule/domain/time/durations";
 import type { Runner } from "graphile-worker";
 import type { Pool } from "pg";
 
-import { createPool, QUERY_TIMEOUTS } from "../database/database";
+import { createPool } from "../database/database";
 import { sleepUnlessAborted } from "../sleep";
 import {
   JOB_CONCURRENCY,
@@ -20,6 +20,8 @@ const RECOVERY_DELAY_MS = SECOND_MS;
 
 /** One connection listens for jobs, and one serves the queue's own queries. */
 const JOB_POOL_SIZE = JOB_CONCURRENCY + 2;
+
+const JOB_QUERY_TIMEOUT_MS = 10 * SECOND_MS;
 
 export type PushHealth = {
   apns: "on" | "off";
@@ -125,7 +127,9 @@ export async function startPushService({
   const context = { ...dependencies, stopSignal: stopController.signal };
   const pool = createPool(databaseUrl, {
     max: JOB_POOL_SIZE,
-    query_timeout: QUERY_TIMEOUTS.query_timeout,
+    query_timeout: JOB_QUERY_TIMEOUT_MS,
+    // pg would reuse a connection whose query timed out. This makes it too old.
+    maxLifetimeSeconds: JOB_QUERY_TIMEOUT_MS / SECOND_MS,
   });
   const runner = await startJobRunner(context, pool).catch(async (error) => {
     await pool.end();
