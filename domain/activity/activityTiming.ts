@@ -11,13 +11,9 @@ import { STATUS_MESSAGES } from "../messages/statusMessages";
 import type { Bridge } from "../schemas/bridge";
 import type { ClosureRecord } from "../schemas/closure";
 import type { Locale } from "../schemas/common";
-import { SECOND_MS } from "../time/durations";
+import { DAY_MS, SECOND_MS } from "../time/durations";
 import { parseOptionalInstant } from "../time/instants";
-import {
-  formatMonthDay,
-  getSeawayTimeFormat,
-  isSameCalendarDay,
-} from "../time/timeFormats";
+import { formatSeawayDate } from "../time/timeFormats";
 
 /** Marks a clock time in a footnote, which the device formats. */
 export const TIME_PLACEHOLDER = "{time}";
@@ -160,13 +156,15 @@ function buildMaintenanceTiming(
   const messages = STATUS_MESSAGES[locale];
   const notice = buildNotice(messages.noEndDate, messages.status.closed);
   if (endsAtMs === null) return notice;
-  const timeFormat = getSeawayTimeFormat(locale);
+  const endDate = formatSeawayDate(endsAtMs, locale);
+  const endsToday =
+    endsAtMs - nowMs < DAY_MS && endDate === formatSeawayDate(nowMs, locale);
   return {
     ...notice,
     caption: messages.maintenanceUntil,
-    headline: isSameCalendarDay(endsAtMs, nowMs, timeFormat)
+    headline: endsToday
       ? { kind: "clock", timeMs: endsAtMs }
-      : { kind: "value", text: formatMonthDay(endsAtMs, timeFormat) },
+      : { kind: "value", text: endDate },
   };
 }
 

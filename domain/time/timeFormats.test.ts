@@ -1,6 +1,7 @@
 import {
   formatClockTime,
   formatClockTimeWithDate,
+  formatSeawayDate,
   getSeawayTimeFormat,
 } from "./timeFormats";
 
@@ -34,4 +35,10 @@ test("a time before local midnight gets its date", () => {
     FRENCH_FORMAT,
   );
   expect(text).toBe("3 mai, 23:58");
+});
+
+test("a Seaway date is the date in Toronto, not in UTC", () => {
+  expect(formatSeawayDate(Date.parse("2027-05-04T03:58:00Z"), "en")).toBe(
+    "May 3",
+  );
 });

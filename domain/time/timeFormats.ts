@@ -10,7 +10,10 @@ import { SEAWAY_TIME_ZONE } from "./instants";
 export type TimeFormat = {
   locale: Locale;
   uses24HourClock: boolean;
-  /** An IANA time zone. Omitted on the phone, which uses its own. */
+  /**
+   * An IANA time zone. The phone omits it and uses its own, because
+   * `@date-fns/tz` needs polyfills on Hermes.
+   */
   timeZone?: string;
 };
 
@@ -55,6 +58,15 @@ export function formatClockTime(
 /** "Mar 14". */
 export function formatMonthDay(timeMs: number, timeFormat: TimeFormat): string {
   return formatTime(timeMs, MONTH_DAY_PATTERNS[timeFormat.locale], timeFormat);
+}
+
+/** "Mar 14" in the Seaway's time zone. Works on the server and on Hermes. */
+export function formatSeawayDate(timeMs: number, locale: Locale): string {
+  return new Date(timeMs).toLocaleDateString(locale, {
+    timeZone: SEAWAY_TIME_ZONE,
+    month: "short",
+    day: "numeric",
+  });
 }
 
 export function isSameCalendarDay(
