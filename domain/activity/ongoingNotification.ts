@@ -23,7 +23,7 @@ export type NotificationEntry = {
   progress: { startMs: number; endMs: number } | null;
 };
 
-/** The Android form of an activity. OngoingNotification.kt decodes it. */
+/** The Android form of an activity. NotificationDecoding.kt decodes it. */
 export type OngoingNotification = {
   deepLink: string;
   channelName: string;

@@ -12,6 +12,7 @@ export const SUITE: NativeSuite = {
   language: "kotlin",
   sourcePaths: [
     ...listAndroidAutoCoreSources(),
-    ...listKotlinSources(path.join(__dirname, "../kotlin")),
+    ...listKotlinSources(path.join(__dirname, "../kotlin/car")),
+    ...listKotlinSources(path.join(__dirname, "../kotlin/support")),
   ],
 };

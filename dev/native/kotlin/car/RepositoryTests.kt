@@ -1,5 +1,7 @@
 package app.bascule.car.core
 
+import app.bascule.testing.TestCase
+import app.bascule.testing.expectEqual
 import java.io.IOException
 
 /** A repository over files in memory, whose requests are recorded and never sent. */

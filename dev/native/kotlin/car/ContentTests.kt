@@ -1,5 +1,7 @@
 package app.bascule.car.core
 
+import app.bascule.testing.TestCase
+import app.bascule.testing.expectEqual
 import java.util.TimeZone
 
 /** The source of an entry of carCases.json. */

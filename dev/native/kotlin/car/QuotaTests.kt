@@ -1,5 +1,8 @@
 package app.bascule.car.core
 
+import app.bascule.testing.TestCase
+import app.bascule.testing.expectEqual
+
 private fun findSource(caseName: String) = buildSource(readCases("carCases.json").single { it.getString("name") == caseName })
 
 private fun RowOrder.showRows(source: CarSource) = source.buildList(selectBridges(source, source.sortBridges())).rows
