@@ -33,25 +33,25 @@ export function startScenarioPlayer(
       },
     });
     const timer = setInterval(scenario.publishState, PUBLISH_INTERVAL_MS);
-    async function stop(): Promise<void> {
+    async function stopScenario(): Promise<void> {
       clearInterval(timer);
       await scenario.stop();
     }
-    return { ...scenario, name, stop };
+    return { ...scenario, name, stop: stopScenario };
   }
 
   let current = playScenario("traffic");
 
-  async function stop(): Promise<void> {
+  async function stopCurrent(): Promise<void> {
     await (await current).stop();
   }
 
   return {
     getCurrent: () => current,
     async switchScenario(name) {
-      current = stop().then(() => playScenario(name));
+      current = stopCurrent().then(() => playScenario(name));
       await current;
     },
-    stop,
+    stop: stopCurrent,
   };
 }

@@ -11,7 +11,7 @@ const en = {
   railOnly: "Rail only",
 
   justNow: "just now",
-  openFor: (duration: string) => `for ${duration}`,
+  openFor: (duration: string) => `${duration} so far`,
   changedAgo: (duration: string) => `${duration} ago`,
   closedFor: (duration: string) => `${duration} so far`,
   staleStatus: {
