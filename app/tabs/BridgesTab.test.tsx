@@ -31,15 +31,15 @@ describe("the list", () => {
     await renderApp();
     await pressControl("Beauharnois", "tab");
     expect(getRowLabels()).toEqual([
-      "St-Louis-de-Gonzague. Open, for 2 h.",
-      "Larocque. Open, for 2 h.",
+      "St-Louis-de-Gonzague. Open, 2 h so far.",
+      "Larocque. Open, 2 h so far.",
     ]);
   });
 
   test("labels a rail-only bridge", async () => {
     await renderApp();
     expect(getRowLabels()).toContain(
-      "CP Railway Bridge 7A, Rail only. Open, for 2 h.",
+      "CP Railway Bridge 7A, Rail only. Open, 2 h so far.",
     );
   });
 
