@@ -10,19 +10,31 @@ import {
 } from "./deviceNearestRequests";
 import { NEAREST_REQUEST_MAX_AGE_MS } from "./storedNearestRequests";
 
+const mockUserDefaults: Record<string, unknown> = {};
+
 jest.mock("react-native/Libraries/Settings/NativeSettingsManager", () => ({
   __esModule: true,
-  default: { getConstants: () => ({ settings: {} }), setValues: jest.fn() },
+  default: {
+    getConstants: () => ({ settings: {} }),
+    // RCTTurboModule.mm omits null values from a dictionary argument.
+    setValues(values: Record<string, unknown>) {
+      for (const [key, value] of Object.entries(values))
+        if (value !== null) mockUserDefaults[key] = value;
+    },
+  },
 }));
 
 const listener = jest.fn();
 let unsubscribe = () => {};
 
-/** The event that React Native sends when the intent writes to `UserDefaults`. */
+/** React Native sends all of `UserDefaults` after native code changes any key. */
+function writeUserDefault(key: string, value: unknown) {
+  mockUserDefaults[key] = value;
+  DeviceEventEmitter.emit("settingsUpdated", { ...mockUserDefaults });
+}
+
 function pressButton(ageMs = 0) {
-  DeviceEventEmitter.emit("settingsUpdated", {
-    [NEAREST_REQUEST_KEY]: TEST_NOW_MS - ageMs,
-  });
+  writeUserDefault(NEAREST_REQUEST_KEY, TEST_NOW_MS - ageMs);
 }
 
 function subscribeListener() {
@@ -66,6 +78,13 @@ test("a handled press is not reported to a later subscriber", () => {
   subscribeListener();
   unsubscribe();
   subscribeListener();
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test("a handled press is not replayed when another key changes", () => {
+  subscribeListener();
+  pressButton();
+  writeUserDefault("otherKey", true);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 

@@ -9,12 +9,15 @@ import {
 /** The `UserDefaults` key that OpenNearestBridgeIntent.swift writes. */
 export const NEAREST_REQUEST_KEY = "nearestRequestedAtMs";
 
+/** React Native drops a null from a native call, so null cannot delete the key. */
+const NO_REQUEST = 0;
+
 const userDefaultsStore: NearestRequestStore = {
   getRequestedAtMs() {
     const value: unknown = Settings.get(NEAREST_REQUEST_KEY);
-    return typeof value === "number" ? value : null;
+    return typeof value === "number" && value !== NO_REQUEST ? value : null;
   },
-  clear: () => Settings.set({ [NEAREST_REQUEST_KEY]: null }),
+  clear: () => Settings.set({ [NEAREST_REQUEST_KEY]: NO_REQUEST }),
   watch(onChange) {
     const watchId = Settings.watchKeys(NEAREST_REQUEST_KEY, onChange);
     return () => Settings.clearWatch(watchId);
