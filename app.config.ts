@@ -39,7 +39,8 @@ const LIBRARY_PLUGINS: ExpoConfig["plugins"] = [
       locationWhenInUsePermission: NATIVE_MESSAGES.locationUsage.en,
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // The library links Core Motion, so App Store Connect requires this text.
+      motionUsagePermission: NATIVE_MESSAGES.motionUsage.en,
     },
   ],
   [
@@ -78,6 +79,7 @@ export default function createConfig({ config }: ConfigContext): ExpoConfig {
           ios: {
             NSLocationWhenInUseUsageDescription:
               NATIVE_MESSAGES.locationUsage[locale],
+            NSMotionUsageDescription: NATIVE_MESSAGES.motionUsage[locale],
           },
         },
       ]),

@@ -7,6 +7,11 @@ export const NATIVE_MESSAGES = {
     fr: "Bascule utilise votre position pour trouver le pont le plus proche et vous situer sur la carte. Elle ne quitte jamais votre téléphone.",
     es: "Bascule usa tu ubicación para encontrar el puente más cercano y mostrarte en el mapa. Nunca sale de tu teléfono.",
   },
+  motionUsage: {
+    en: "Bascule does not use your motion or fitness activity.",
+    fr: "Bascule n’utilise pas vos données de mouvement ni d’activité physique.",
+    es: "Bascule no usa tus datos de movimiento ni de actividad física.",
+  },
   nearestBridge: {
     en: "Nearest bridge",
     fr: "Pont le plus proche",

@@ -137,6 +137,11 @@ describe("the iOS extension", () => {
     );
   });
 
+  test("has the app's display name", () => {
+    const { buildSettings } = prebuild.getIosTarget("extension");
+    expect(buildSettings.INFOPLIST_KEY_CFBundleDisplayName).toBe("Bascule");
+  });
+
   test("is the only target that compiles the control", () => {
     const hasControl = TARGETS.filter((target) =>
       prebuild
@@ -186,24 +191,26 @@ describe("the iOS app", () => {
     expect(getInfoPlist().UIBackgroundModes).toEqual(["remote-notification"]);
   });
 
-  test("asks only for location in use, and for the development client's local network", () => {
+  test("has purpose strings only for location in use and for the APIs that libraries link", () => {
     const usageKeys = Object.keys(getInfoPlist()).filter((key) =>
       key.endsWith("UsageDescription"),
     );
     expect(usageKeys.sort()).toEqual([
       "NSLocalNetworkUsageDescription",
       "NSLocationWhenInUseUsageDescription",
+      "NSMotionUsageDescription",
     ]);
   });
 
-  test.each(LOCALES)("has the location prompt in locale %s", (locale) => {
+  test.each(LOCALES)("has its purpose strings in locale %s", (locale) => {
     expect(
-      prebuild.readText(
-        `ios/Bascule/Supporting/${locale}.lproj/InfoPlist.strings`,
-      ),
-    ).toBe(
+      prebuild
+        .readText(`ios/Bascule/Supporting/${locale}.lproj/InfoPlist.strings`)
+        .split("\n"),
+    ).toEqual([
       `NSLocationWhenInUseUsageDescription = "${NATIVE_MESSAGES.locationUsage[locale]}";`,
-    );
+      `NSMotionUsageDescription = "${NATIVE_MESSAGES.motionUsage[locale]}";`,
+    ]);
   });
 
   test("handles its own scheme", () => {

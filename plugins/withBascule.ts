@@ -4,6 +4,7 @@ import type { BuildSettings } from "./buildSettings";
 import { withAndroidAuto } from "./car/withAndroidAuto";
 import { withCarPlay } from "./car/withCarPlay";
 import { withNearestButton } from "./nearestButton/withNearestButton";
+import { withExtensionDisplayName } from "./support/iosTargets";
 import { withWidgets } from "./widgets/withWidgets";
 import { withNavigationApps } from "./withNavigationApps";
 import { withPrivacyManifests } from "./withPrivacyManifests";
@@ -24,6 +25,7 @@ const withoutBackgroundFetch: ConfigPlugin = (config) =>
  */
 export const withBascule: ConfigPlugin<BuildSettings> = (config, settings) => {
   config = withoutBackgroundFetch(config);
+  config = withExtensionDisplayName(config);
   config = withNavigationApps(config);
   config = withPrivacyManifests(config);
   config = withWidgets(config, settings);

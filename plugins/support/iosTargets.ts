@@ -191,6 +191,17 @@ export const withWidgetBundleEntries: ConfigPlugin<string[]> = (
     ].join("\n    "),
   });
 
+/** Gives the extension the app's display name. expo-widgets uses the target's name. */
+export const withExtensionDisplayName: ConfigPlugin = (config) =>
+  withTarget(config, "extension", ({ project, targetUuid }) => {
+    const configurations = IOSConfig.XcodeUtils.getBuildConfigurationsForListId(
+      project,
+      project.pbxNativeTargetSection()[targetUuid].buildConfigurationList,
+    );
+    for (const [, { buildSettings }] of configurations)
+      buildSettings.INFOPLIST_KEY_CFBundleDisplayName = `"${config.name}"`;
+  });
+
 /** Merges `values` into the extension's Info.plist or entitlements. */
 export const withExtensionPlist: ConfigPlugin<{
   file: "info" | "entitlements";
