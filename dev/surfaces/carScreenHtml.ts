@@ -30,7 +30,6 @@ export const CAR_CSS = `
   border-radius: 14px; background: ${background}; color: ${textPrimary}; font-size: 16px; line-height: 1.25 }
 .car, .car * { box-sizing: border-box }
 .car-header { display: flex; flex: none; align-items: center; gap: 8px; padding: 12px 16px 8px; font-weight: 600 }
-.car-tabs { justify-content: center }
 .car-pill { padding: 5px 16px; border-radius: 99px; font-size: 14px; font-weight: 600; white-space: nowrap }
 .car-filled { background: ${border} }
 .car-primary { background: ${accent}; color: ${onAccent} }
@@ -109,7 +108,7 @@ export function renderListScreen(
     const mapButton = `<span class="car-symbol">${drawSymbol("map")}</span>`;
     return `<div class="car">${renderHeader("Bascule", mapButton)}${renderAndroidRows(list)}</div>`;
   }
-  const tabs = `<div class="car-header car-tabs">${renderPill(listTitle, "car-filled")}${renderPill(mapTitle, "")}</div>`;
+  const header = renderHeader(listTitle, renderPill(mapTitle, "car-filled"));
   const rows = list.rows.map(({ name, summary, status }) =>
     renderRow(name, [summary], status),
   );
@@ -117,7 +116,7 @@ export function renderListScreen(
     rows.length === 0
       ? renderEmptyState(noData.title, noData.message)
       : renderRows([renderLine(list.notice), ...rows]);
-  return `<div class="car">${tabs}${body}</div>`;
+  return `<div class="car">${header}${body}</div>`;
 }
 
 export function renderMapScreen(
@@ -130,7 +129,7 @@ export function renderMapScreen(
     renderRow(name, [statusLine, distance]);
   const panel =
     platform === "CarPlay"
-      ? renderHeader(map.notice ?? listTitle) +
+      ? renderHeader(`‹\u2002${map.notice ?? listTitle}`) +
         renderRows(map.rows.map(renderPickerRow))
       : renderHeader(`‹\u2002${mapTitle}`) + renderAndroidRows(map);
   const mapHtml = renderCarMap(map.rows, source.position, ({ status }) =>
