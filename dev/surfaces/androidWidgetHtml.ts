@@ -2,7 +2,7 @@ import { createRequire } from "node:module";
 import path from "node:path";
 
 import type { Appearance } from "@bascule/domain/display/palette";
-import type { WidgetContent } from "@bascule/domain/displayStatus/widgetContent";
+import type { AndroidWidgetContent } from "@bascule/domain/displayStatus/androidWidgetContent";
 import { buildSync } from "esbuild";
 import type {
   FlexWidgetStyle,
@@ -102,7 +102,7 @@ function renderElement({ type, props }: WidgetElement): string {
 
 /** Approximates the Android widget's views with HTML that fills its parent. */
 export function renderAndroidWidgetHtml(
-  content: WidgetContent,
+  content: AndroidWidgetContent,
   size: AndroidLayouts.WidgetSize,
   appearance: Appearance,
 ): string {

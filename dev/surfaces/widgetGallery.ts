@@ -1,10 +1,10 @@
 import type { Appearance } from "@bascule/domain/display/palette";
-import type { DisplayStatus } from "@bascule/domain/displayStatus/displayStatusSchema";
 import {
-  buildWidgetContent,
-  type WidgetContent,
-  type WidgetSource,
-} from "@bascule/domain/displayStatus/widgetContent";
+  buildAndroidWidgetContent,
+  type AndroidWidgetContent,
+} from "@bascule/domain/displayStatus/androidWidgetContent";
+import type { DisplayStatus } from "@bascule/domain/displayStatus/displayStatusSchema";
+import type { WidgetSource } from "@bascule/domain/displayStatus/widgetContent";
 import {
   FOLLOWS_SELECTION,
   type WidgetSelection,
@@ -35,7 +35,8 @@ import {
   type WidgetState,
 } from "./widgetStates";
 
-type RenderWidget = (content: WidgetContent) => string;
+/** The iOS layouts ignore the Android content's additional field. */
+type RenderWidget = (content: AndroidWidgetContent) => string;
 
 const WALLPAPER_COLOR = "#31505A";
 
@@ -86,7 +87,7 @@ export function createAndroidRenderer(
     });
 }
 
-function renderLockScreen(content: WidgetContent): string {
+function renderLockScreen(content: AndroidWidgetContent): string {
   const [inline, rectangular, circular] = (
     ["accessoryInline", "accessoryRectangular", "accessoryCircular"] as const
   ).map((widgetFamily) => createIosRenderer({ widgetFamily })(content));
@@ -142,7 +143,7 @@ function renderStateSections(
 ): string[] {
   const contents = states.map((state) => ({
     name: state.name,
-    content: buildWidgetContent(
+    content: buildAndroidWidgetContent(
       buildStateSource(state, locale),
       state.selection,
       TEST_NOW_MS,
@@ -186,7 +187,7 @@ export function renderWidgetPreviews(
     },
   };
   const sections = selections.map((selection) => {
-    const content = buildWidgetContent(source, selection, nowMs);
+    const content = buildAndroidWidgetContent(source, selection, nowMs);
     const views =
       selection === FOLLOWS_SELECTION ? FOLLOWS_VIEWS : BRIDGE_VIEWS;
     return renderSection(

@@ -2,7 +2,7 @@
 // Usage: npx tsx dev/surfaces/writeAndroidPreviews.ts
 import path from "node:path";
 
-import { buildWidgetContent } from "@bascule/domain/displayStatus/widgetContent";
+import { buildAndroidWidgetContent } from "@bascule/domain/displayStatus/androidWidgetContent";
 import { LOCALES } from "@bascule/domain/schemas/common";
 
 import { launchBrowser } from "@/e2e/support/browser";
@@ -22,7 +22,7 @@ async function writeAndroidPreviews(): Promise<void> {
   const page = await browser.newPage({ deviceScaleFactor: 3 });
   const renderWidget = createAndroidRenderer(ANDROID_SIZES["2 × 2"], "light");
   for (const locale of LOCALES) {
-    const content = buildWidgetContent(
+    const content = buildAndroidWidgetContent(
       buildStateSource({}, locale),
       "clarence-st",
       TEST_NOW_MS,

@@ -84,17 +84,22 @@ function selectBridges(
   );
 }
 
+export function getSourceTimeFormat({
+  document,
+  settings,
+  timeZone,
+}: WidgetSource): TimeFormat {
+  const { uses24HourClock } = settings;
+  return { locale: document.locale, uses24HourClock, timeZone };
+}
+
 function buildRow(
-  { document, settings, timeZone }: WidgetSource,
+  source: WidgetSource,
   bridge: DisplayBridge,
   nowMs: number,
 ): WidgetRow {
   const { status, widget } = selectForm(bridge, nowMs);
-  const timeFormat: TimeFormat = {
-    locale: document.locale,
-    uses24HourClock: settings.uses24HourClock,
-    timeZone,
-  };
+  const timeFormat = getSourceTimeFormat(source);
   const format = (text: TimedText) => formatTimedText(text, nowMs, timeFormat);
   return {
     id: bridge.id,
@@ -102,7 +107,7 @@ function buildRow(
     url: bridge.url,
     status,
     symbolStatus: widget.symbolStatus,
-    symbolName: document.symbolNames[widget.symbolStatus],
+    symbolName: source.document.symbolNames[widget.symbolStatus],
     isStale: nowMs > bridge.staleAtMs,
     statusLabel: widget.statusLabel,
     qualifier: widget.qualifier ?? undefined,

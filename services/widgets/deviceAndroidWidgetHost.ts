@@ -1,6 +1,6 @@
+import { buildAndroidWidgetContent } from "@bascule/domain/displayStatus/androidWidgetContent";
 import { buildDisplayStatus } from "@bascule/domain/displayStatus/displayStatus";
 import {
-  buildWidgetContent,
   listContentChangeTimes,
   type WidgetSource,
 } from "@bascule/domain/displayStatus/widgetContent";
@@ -8,16 +8,20 @@ import {
   NEAREST_SELECTION,
   type WidgetSelection,
 } from "@bascule/domain/displayStatus/widgetSelection";
+import type { SharedSettings } from "@bascule/domain/displayStatus/sharedSettings";
 import type { Locale } from "@bascule/domain/schemas/common";
 import { resolveLocale } from "@bascule/domain/schemas/preferences";
 import { registerTaskAsync, unregisterTaskAsync } from "expo-background-task";
 import { getLocales } from "expo-localization";
+import { getDevicePushTokenAsync } from "expo-notifications";
 import {
   getWidgetInfo,
   requestWidgetUpdateById,
 } from "react-native-android-widget";
 
+import { createHttpClient } from "@/config/httpClient";
 import { displayStoreModule } from "@/modules/displayStore/displayStoreModule";
+import { createInstallApi } from "@/services/push/installApi";
 import { ANDROID_WIDGET_NAME } from "@/widgets/android/androidWidgetName";
 import { renderAndroidWidget } from "@/widgets/android/renderAndroidWidget";
 
@@ -67,7 +71,7 @@ export async function drawWidget(widgetId: number): Promise<void> {
   const source = await readSource();
   const selection = await readSelection(widgetId);
   const nowMs = Date.now() + source.clockOffsetMs;
-  const content = buildWidgetContent(source, selection, nowMs);
+  const content = buildAndroidWidgetContent(source, selection, nowMs);
   await requestWidgetUpdateById({
     widgetName: ANDROID_WIDGET_NAME,
     widgetId,
@@ -85,13 +89,32 @@ async function listWidgetIds(): Promise<number[]> {
   return widgets.map(({ widgetId }) => widgetId);
 }
 
+/** Rejects without an FCM token, because the install could receive no push. */
+async function createInstall({
+  apiUrl,
+  installId,
+  locale,
+}: SharedSettings): Promise<void> {
+  const { data: pushToken } = await getDevicePushTokenAsync();
+  // Clear my data must not be followed by a new row for the replaced id.
+  const settings = await androidDisplayStore.settings.read();
+  if (settings?.installId !== installId) return;
+  const installApi = createInstallApi(createHttpClient(apiUrl), "android");
+  await installApi.register(installId, pushToken, locale);
+}
+
 export const androidWidgetHost: WidgetHost = {
   hasWidgets: async () => (await listWidgetIds()).length > 0,
   async updateWidgets() {
     const widgetIds = await listWidgetIds();
     await Promise.all(widgetIds.map(drawWidget));
     const selections = await Promise.all(widgetIds.map(readSelection));
-    await syncWidgetRegistration(androidDisplayStore, selections, Date.now());
+    await syncWidgetRegistration(
+      androidDisplayStore,
+      selections,
+      Date.now(),
+      createInstall,
+    );
     await (widgetIds.length === 0
       ? unregisterTaskAsync(REFRESH_TASK_NAME)
       : registerTaskAsync(REFRESH_TASK_NAME, {

@@ -11,10 +11,10 @@ import { WidgetPicker } from "@/components/WidgetPicker";
 import { FONT_SOURCES } from "@/constants/fonts";
 import { FontScaleContext } from "@/hooks/useFontScale";
 import { TimeFormatContext } from "@/hooks/useMessages";
+import { displayStoreModule } from "@/modules/displayStore/displayStoreModule";
 
 import {
   androidDisplayStore,
-  androidWidgetHost,
   drawWidget,
   readWidgetLocale,
 } from "./deviceAndroidWidgetHost";
@@ -46,7 +46,9 @@ export function WidgetConfigurationRoot({
       return;
     }
     await drawWidget(widgetId);
-    void androidWidgetHost.updateWidgets();
+    // Android sends no update after configuration. The widget task fetches and
+    // registers, and unlike this activity it keeps the process running.
+    await displayStoreModule.scheduleWidgetUpdate(widgetId, Date.now());
     setResult("ok");
   }
 

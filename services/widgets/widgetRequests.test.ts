@@ -11,7 +11,10 @@ import { createDisplayStore, type DisplayStore } from "./displayStore";
 import { refreshDocument, syncWidgetRegistration } from "./widgetRequests";
 
 const mockClient = { get: jest.fn(), put: jest.fn(), delete: jest.fn() };
-jest.mock("axios", () => ({ create: () => mockClient }));
+jest.mock("axios", () => ({
+  create: () => mockClient,
+  isAxiosError: () => true,
+}));
 
 const SETTINGS = buildSharedSettings({
   lastLocation: { lat: 42.886, lng: -79.25 },

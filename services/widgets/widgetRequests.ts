@@ -7,7 +7,11 @@ import {
 import type { WidgetRegistration } from "@bascule/domain/schemas/install";
 import { DAY_MS } from "@bascule/domain/time/durations";
 
-import { API_PATHS, createHttpClient } from "@/config/httpClient";
+import {
+  API_PATHS,
+  createHttpClient,
+  getRequestErrorCode,
+} from "@/config/httpClient";
 
 import type { DisplayStore } from "./displayStore";
 
@@ -32,32 +36,40 @@ export async function refreshDocument(store: DisplayStore): Promise<void> {
   }
 }
 
-/** Resolves with whether the server accepted `bridgeIds`. */
-function sendRegistration(
-  { apiUrl, installId }: SharedSettings,
+type CreateInstall = (settings: SharedSettings) => Promise<void>;
+
+async function sendRegistration(
+  settings: SharedSettings,
   bridgeIds: string[],
-): Promise<boolean> {
-  const client = createHttpClient(apiUrl);
-  const headers = { Authorization: `Bearer ${installId}` };
+  createInstall?: CreateInstall,
+): Promise<void> {
+  const client = createHttpClient(settings.apiUrl);
+  const headers = { Authorization: `Bearer ${settings.installId}` };
+  if (bridgeIds.length === 0) {
+    await client.delete(API_PATHS.installWidgets, { headers });
+    return;
+  }
   const body: WidgetRegistration = { pushToken: null, bridgeIds };
-  const request =
-    bridgeIds.length === 0
-      ? client.delete(API_PATHS.installWidgets, { headers })
-      : client.put(API_PATHS.installWidgets, body, { headers });
-  return request.then(
-    () => true,
-    () => false,
-  );
+  try {
+    await client.put(API_PATHS.installWidgets, body, { headers });
+  } catch (error) {
+    const isInstallMissing = getRequestErrorCode(error) === "install_not_found";
+    if (!isInstallMissing || !createInstall) throw error;
+    await createInstall(settings);
+    await client.put(API_PATHS.installWidgets, body, { headers });
+  }
 }
 
 /**
  * Tells the server which bridges reload the widgets. A failed request leaves
- * the record unchanged, so the next call sends it again.
+ * the record unchanged, so the next call sends it again. `createInstall` runs
+ * when the server has no install, as for a first widget without alerts.
  */
 export async function syncWidgetRegistration(
   store: DisplayStore,
   selections: readonly WidgetSelection[],
   deviceTimeMs: number,
+  createInstall?: CreateInstall,
 ): Promise<void> {
   const settings = await store.settings.read();
   if (!settings) return;
@@ -70,7 +82,12 @@ export async function syncWidgetRegistration(
       record.registration.bridgeIds.join() === bridgeIds.join() &&
       nowMs - record.sentAtMs <= RECORD_MAX_AGE_MS
     : bridgeIds.length === 0;
-  if (isUpToDate || !(await sendRegistration(settings, bridgeIds))) return;
+  if (isUpToDate) return;
+  try {
+    await sendRegistration(settings, bridgeIds, createInstall);
+  } catch {
+    return;
+  }
   // The user can clear the data during the request.
   if ((await store.settings.read())?.installId !== installId) return;
   await (bridgeIds.length === 0

@@ -26,10 +26,10 @@ function getStatusText({ row, hasAnswerColumn }: BridgeStripProps): string {
 
 /** One bridge on one line: a widget one cell high, or a row of the list. */
 export function BridgeStrip(props: BridgeStripProps) {
-  const { row, palette, hasAnswerColumn, style } = props;
+  const { row, palette, asOf, hasAnswerColumn, style } = props;
   return (
     <FlexWidget
-      {...getRowLinkProps(row)}
+      {...getRowLinkProps(props)}
       style={{
         width: "match_parent",
         flexDirection: "row",
@@ -47,7 +47,7 @@ export function BridgeStrip(props: BridgeStripProps) {
       <FlexWidget style={{ width: 0, flex: 1 }}>
         <FittedText
           text={row.name}
-          size={15}
+          size={14}
           weight="600"
           color={palette.textPrimary}
         />
@@ -57,6 +57,9 @@ export function BridgeStrip(props: BridgeStripProps) {
           weight="600"
           color={palette.status[row.status].text}
         />
+        {asOf && (
+          <FittedText text={asOf} size={10} color={palette.textSecondary} />
+        )}
       </FlexWidget>
       {hasAnswerColumn && (
         <FlexWidget style={{ width: ANSWER_WIDTH }}>
@@ -71,7 +74,7 @@ export function BridgeStrip(props: BridgeStripProps) {
           <AnswerValue
             row={row}
             palette={palette}
-            timeSize={19}
+            timeSize={17}
             align="right"
           />
         </FlexWidget>

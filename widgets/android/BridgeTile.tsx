@@ -15,20 +15,21 @@ import {
 } from "./widgetParts";
 
 /** One bridge, in a widget that is at least two cells high. */
-export function BridgeTile({
-  row,
-  palette,
-  isNearest,
-}: RowProps & { isNearest: boolean }) {
+export function BridgeTile(props: RowProps & { isNearest: boolean }) {
+  const { row, palette, asOf, isNearest } = props;
+  // The shortest tile has room for the time and one further line.
+  const qualifier = row.footnote ? undefined : row.qualifier;
+  const hasFurtherLine = Boolean(asOf && (qualifier ?? row.footnote));
   const { tint, text: statusColor } = palette.status[row.status];
   const { textPrimary, textSecondary } = palette;
   return (
     <FlexWidget
-      {...getRowLinkProps(row)}
+      {...getRowLinkProps(props)}
       style={{
         width: "match_parent",
         height: "match_parent",
-        padding: WIDGET_PADDING,
+        paddingHorizontal: WIDGET_PADDING,
+        paddingVertical: 12,
         borderRadius: WIDGET_RADIUS,
         backgroundColor: toHexColor(tint),
       }}
@@ -50,9 +51,9 @@ export function BridgeTile({
             weight="600"
             color={statusColor}
           />
-          {row.qualifier && !row.footnote && (
+          {qualifier && (
             <FittedText
-              text={row.qualifier}
+              text={qualifier}
               size={11}
               weight="600"
               color={statusColor}
@@ -71,12 +72,13 @@ export function BridgeTile({
       <AnswerValue
         row={row}
         palette={palette}
-        timeSize={row.footnote ? 26 : 30}
+        timeSize={hasFurtherLine ? 22 : 30}
         align="left"
       />
       {row.footnote && (
         <FittedText text={row.footnote} size={11} color={textSecondary} />
       )}
+      {asOf && <FittedText text={asOf} size={11} color={textSecondary} />}
     </FlexWidget>
   );
 }

@@ -1,25 +1,31 @@
 "use no memo";
 
+import type { AndroidWidgetContent } from "@bascule/domain/displayStatus/androidWidgetContent";
 import type { DisplayPalette } from "@bascule/domain/displayStatus/displayStatusSchema";
-import type { WidgetContent } from "@bascule/domain/displayStatus/widgetContent";
 import type { JSX } from "react";
 import { FlexWidget } from "react-native-android-widget";
 
 import { BridgeStrip } from "./BridgeStrip";
 import { BridgeTile } from "./BridgeTile";
 import { NoticeTile } from "./NoticeTile";
-import { getLinkProps, toHexColor, WIDGET_RADIUS } from "./widgetParts";
+import {
+  FittedText,
+  getLinkProps,
+  toHexColor,
+  WIDGET_RADIUS,
+} from "./widgetParts";
 
 /** In density-independent pixels. */
 export type WidgetSize = { width: number; height: number };
 
 const MIN_TILE_HEIGHT = 150;
 const MIN_ANSWER_COLUMN_WIDTH = 270;
-const MIN_ROW_HEIGHT = 44;
+const MIN_ROW_HEIGHT = 41;
+const LIST_FOOTER_HEIGHT = 14;
 const LIST_PADDING = 7;
 
 type LayoutProps = WidgetSize & {
-  content: WidgetContent;
+  content: AndroidWidgetContent;
   palette: DisplayPalette;
 };
 
@@ -30,15 +36,19 @@ function WidgetLayout({ content, palette, width, height }: LayoutProps) {
 
   const rowLimit = Math.max(
     1,
-    Math.floor((height - 2 * LIST_PADDING) / MIN_ROW_HEIGHT),
+    Math.floor(
+      (height - 2 * LIST_PADDING - LIST_FOOTER_HEIGHT) / MIN_ROW_HEIGHT,
+    ),
   );
   const rows = content.rows.slice(0, rowLimit);
+  const asOf = rows.every(({ isStale }) => isStale) ? undefined : content.asOf;
   const hasAnswerColumn = width >= MIN_ANSWER_COLUMN_WIDTH;
   const onlyRow = rows.length === 1 ? rows[0] : undefined;
   if (onlyRow && isTall) {
     return (
       <BridgeTile
         row={onlyRow}
+        asOf={asOf}
         palette={palette}
         isNearest={nearestLabel !== undefined}
       />
@@ -48,7 +58,7 @@ function WidgetLayout({ content, palette, width, height }: LayoutProps) {
     const backgroundColor = toHexColor(palette.status[onlyRow.status].tint);
     return (
       <BridgeStrip
-        {...{ row: onlyRow, palette, hasAnswerColumn }}
+        {...{ row: onlyRow, palette, asOf, hasAnswerColumn }}
         style={{
           height: "match_parent",
           borderRadius: WIDGET_RADIUS,
@@ -59,7 +69,7 @@ function WidgetLayout({ content, palette, width, height }: LayoutProps) {
   }
   return (
     <FlexWidget
-      {...getLinkProps(url, ["Bascule"])}
+      {...getLinkProps(url, ["Bascule", asOf])}
       style={{
         width: "match_parent",
         height: "match_parent",
@@ -86,13 +96,21 @@ function WidgetLayout({ content, palette, width, height }: LayoutProps) {
           }}
         />
       ))}
+      {asOf && (
+        <FittedText
+          text={asOf}
+          size={10}
+          align="center"
+          color={palette.textSecondary}
+        />
+      )}
     </FlexWidget>
   );
 }
 
 /** Both appearances, between which the launcher switches without the app. */
 export function renderAndroidWidget(
-  content: WidgetContent,
+  content: AndroidWidgetContent,
   { width, height }: WidgetSize,
 ): { light: JSX.Element; dark: JSX.Element } {
   const renderLayout = (palette: DisplayPalette) => (

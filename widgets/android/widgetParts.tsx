@@ -18,7 +18,12 @@ export const WIDGET_PADDING = 14;
 const LINE_HEIGHT_RATIO = 1.34;
 const ROUND_STROKE = `fill="none" stroke-linecap="round" stroke-linejoin="round"`;
 
-export type RowProps = { row: WidgetRow; palette: DisplayPalette };
+export type RowProps = {
+  row: WidgetRow;
+  palette: DisplayPalette;
+  /** "as of 08:14". Omitted for a stale row, and in a list, which has one for all rows. */
+  asOf?: string;
+};
 
 /** Every colour of the document is `#RRGGBB`. */
 export function toHexColor(color: string): HexColor {
@@ -36,7 +41,7 @@ export function getLinkProps(
   };
 }
 
-export function getRowLinkProps(row: WidgetRow): ClickActionProps {
+export function getRowLinkProps({ row, asOf }: RowProps): ClickActionProps {
   const { name, statusLabel, qualifier, caption, value, footnote } = row;
   return getLinkProps(row.url, [
     name,
@@ -45,6 +50,7 @@ export function getRowLinkProps(row: WidgetRow): ClickActionProps {
     caption,
     value,
     footnote,
+    asOf,
   ]);
 }
 
