@@ -27,6 +27,8 @@ export type MapCanvasProps = {
 export type MapCanvas = ComponentType<MapCanvasProps>;
 
 export type MapMarkerProps = {
+  /** The name for a screen reader, where the native marker hides its children from it. */
+  label?: string;
   coordinates: Coordinates;
   /** The offset of the marker's centre from `coordinates`. */
   offset?: ScreenPoint;
