@@ -5,12 +5,19 @@ import { createDeviceLocation } from "./deviceLocation";
 jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3 },
   getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
 const nativeLocation = jest.mocked(Location);
 const location = createDeviceLocation();
+
+function buildPermission(status: string) {
+  return { status } as Location.LocationPermissionResponse;
+}
+
+beforeEach(() => jest.resetAllMocks());
 
 test("converts the last known position", async () => {
   nativeLocation.getLastKnownPositionAsync.mockResolvedValue({
@@ -42,4 +49,34 @@ test("counts an unreadable permission as denied", async () => {
     new Error("Failed"),
   );
   expect(await location.getPermission()).toBe("denied");
+});
+
+test("does not request a permission that is granted", async () => {
+  nativeLocation.getForegroundPermissionsAsync.mockResolvedValue(
+    buildPermission("granted"),
+  );
+  await location.requestPermission();
+  expect(
+    nativeLocation.requestForegroundPermissionsAsync,
+  ).not.toHaveBeenCalled();
+});
+
+test("requests a permission that is undetermined", async () => {
+  nativeLocation.getForegroundPermissionsAsync.mockResolvedValue(
+    buildPermission("undetermined"),
+  );
+  nativeLocation.requestForegroundPermissionsAsync.mockResolvedValue(
+    buildPermission("granted"),
+  );
+  expect(await location.requestPermission()).toBe("granted");
+});
+
+test("asks for a fix without Android's location settings dialog", async () => {
+  nativeLocation.getCurrentPositionAsync.mockRejectedValue(
+    new Error("Disabled"),
+  );
+  await location.getCurrentPosition();
+  expect(nativeLocation.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
 });

@@ -26,18 +26,31 @@ async function readPosition(
   return { lat: location.coords.latitude, lng: location.coords.longitude };
 }
 
+function getPermission(): Promise<LocationPermission> {
+  return readPermission(Location.getForegroundPermissionsAsync());
+}
+
+/**
+ * Android sends the app to the background for each request, even a granted one.
+ * The map requests a position on each return, so that would never end.
+ */
+async function requestPermission(): Promise<LocationPermission> {
+  if ((await getPermission()) === "granted") return "granted";
+  return readPermission(Location.requestForegroundPermissionsAsync());
+}
+
 export function createDeviceLocation(): LocationService {
   return {
-    getPermission: () =>
-      readPermission(Location.getForegroundPermissionsAsync()),
-    requestPermission: () =>
-      readPermission(Location.requestForegroundPermissionsAsync()),
+    getPermission,
+    requestPermission,
     getLastKnownPosition: () =>
       readPosition(Location.getLastKnownPositionAsync()),
     getCurrentPosition: () =>
       readPosition(
         Location.getCurrentPositionAsync({
           accuracy: Location.Accuracy.Balanced,
+          // This Android dialog also sends the app to the background.
+          mayShowUserSettingsDialog: false,
         }),
       ),
   };

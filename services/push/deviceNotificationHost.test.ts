@@ -74,7 +74,18 @@ describe("permission", () => {
     },
   );
 
+  test("a granted permission is not requested again", async () => {
+    library.getPermissionsAsync.mockResolvedValue(
+      buildPermission("granted", true),
+    );
+    await createDeviceNotificationHost().requestPermission();
+    expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
   test("a refused prompt is a denial even if the system would ask again", async () => {
+    library.getPermissionsAsync.mockResolvedValue(
+      buildPermission("undetermined", true),
+    );
     library.requestPermissionsAsync.mockResolvedValue(
       buildPermission("denied", true),
     );

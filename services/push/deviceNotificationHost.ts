@@ -47,6 +47,8 @@ async function getPermission(): Promise<NotificationPermission> {
 }
 
 async function requestPermission(): Promise<NotificationPermission> {
+  // Android sends the app to the background for each request, even a granted one.
+  if ((await getPermission()) === "granted") return "granted";
   const { status } = await Notifications.requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true },
   });
