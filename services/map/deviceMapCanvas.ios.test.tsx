@@ -1,5 +1,6 @@
 import { convertCameraToRegion } from "@bascule/domain/map/coordinateRegion";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 
 import { CANVAS_PROPS, TestMarker } from "@/dev/testing/canvasFixture";
@@ -33,6 +34,13 @@ function renderReadyCanvas(props: Partial<MapCanvasProps> = {}) {
   reportMapReady();
   return canvas;
 }
+
+// The default answer never arrives, so no test has a state update after its end.
+beforeEach(() => {
+  jest
+    .mocked(AccessibilityInfo.isScreenReaderEnabled)
+    .mockReturnValue(new Promise(() => {}));
+});
 
 function moveCamera() {
   screen.rerender(<DeviceMapCanvas {...CANVAS_PROPS} camera={NEXT_CAMERA} />);
@@ -84,6 +92,21 @@ test("a marker has its position, offset and order", () => {
     zIndex: 4,
   });
 });
+
+test.each([
+  [true, "Carlton St, Open"],
+  [false, undefined],
+])(
+  "when VoiceOver is %s, a marker's title is %s",
+  async (isVoiceOverOn, expectedTitle) => {
+    jest
+      .mocked(AccessibilityInfo.isScreenReaderEnabled)
+      .mockResolvedValue(isVoiceOverOn);
+    renderReadyCanvas({ children: <TestMarker label="Carlton St, Open" /> });
+    await act(async () => {});
+    expect(screen.UNSAFE_getByType(Marker).props.title).toBe(expectedTitle);
+  },
+);
 
 test("a marker reports its press", () => {
   const onPress = jest.fn();

@@ -3,8 +3,8 @@ import {
   convertRegionToCamera,
 } from "@bascule/domain/map/coordinateRegion";
 import { SECOND_MS } from "@bascule/domain/time/durations";
-import { createContext, useContext, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, useContext, useEffect, useRef, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 
 import { MapAttribution } from "@/components/MapAttribution";
@@ -25,16 +25,37 @@ const REPEATED_PRESS_WINDOW_MS = 0.6 * SECOND_MS;
 
 const MarkerPressContext = createContext(() => {});
 
+const VoiceOverContext = createContext(false);
+
+function useIsVoiceOverOn(): boolean {
+  const [isOn, setIsOn] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsOn);
+    const subscription = AccessibilityInfo.addEventListener(
+      "screenReaderChanged",
+      setIsOn,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isOn;
+}
+
 function AppleMarker({
   coordinates,
   offset,
   zIndex,
+  label,
   onPress,
   children,
 }: MapMarkerProps) {
   const recordMarkerPress = useContext(MarkerPressContext);
+  // VoiceOver reads a marker's title, not its children. A title also opens the
+  // library's callout on a press, and only a new marker can lose its title.
+  const isVoiceOverOn = useContext(VoiceOverContext);
   return (
     <Marker
+      key={String(isVoiceOverOn)}
+      title={isVoiceOverOn ? label : undefined}
       coordinate={{ latitude: coordinates.lat, longitude: coordinates.lng }}
       centerOffset={offset}
       zIndex={zIndex}
@@ -61,6 +82,7 @@ export function DeviceMapCanvas({
   onBackgroundPress,
   children,
 }: MapCanvasProps) {
+  const isVoiceOverOn = useIsVoiceOverOn();
   const mapRef = useRef<MapView>(null);
   const markerPressedAtMsRef = useRef(-Infinity);
   const [isMapReady, setIsMapReady] = useState(false);
@@ -102,7 +124,9 @@ export function DeviceMapCanvas({
       >
         <MapRendererContext value={RENDERER}>
           <MarkerPressContext value={recordMarkerPress}>
-            {children}
+            <VoiceOverContext value={isVoiceOverOn}>
+              {children}
+            </VoiceOverContext>
           </MarkerPressContext>
         </MapRendererContext>
       </MapView>

@@ -15,7 +15,7 @@ export function MarkerButton({
 }: MarkerButtonProps) {
   const { Marker } = useMapRenderer();
   return (
-    <Marker {...markerProps}>
+    <Marker {...markerProps} label={label}>
       <View
         accessible
         role="button"
