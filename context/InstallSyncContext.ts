@@ -10,8 +10,11 @@ import { createStoreContext } from "./storeContext";
 type InstallSyncState = InstallRecord & {
   /** Whether the last synchronisation left something unsent. Not stored. */
   hasFailed: boolean;
-  /** Keeps `installId`, which is needed to delete the server's row. */
-  reset: () => void;
+  /**
+   * Keeps the id that is needed to delete the server's row. Without a recorded
+   * one that is `replacedInstallId`, because a widget can create the row too.
+   */
+  reset: (replacedInstallId: string) => void;
 };
 
 export const {
@@ -26,8 +29,11 @@ export const {
     createState: (set) => ({
       ...EMPTY_INSTALL_RECORD,
       hasFailed: false,
-      reset: () =>
-        set(({ installId }) => ({ ...EMPTY_INSTALL_RECORD, installId })),
+      reset: (replacedInstallId) =>
+        set(({ installId }) => ({
+          ...EMPTY_INSTALL_RECORD,
+          installId: installId ?? replacedInstallId,
+        })),
     }),
   }),
 );

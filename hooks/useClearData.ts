@@ -15,12 +15,14 @@ import { useSubscriptions } from "@/context/SubscriptionsContext";
 export function useClearData(): () => Promise<boolean> {
   const { pushGateway, widgets } = useServices();
   const endLiveViews = useLiveViews((state) => state.endLiveViews);
+  const installId = useInstall((state) => state.installId);
+  const resetInstallRecord = useInstallRecord((state) => state.reset);
   const storeResets = [
     useSubscriptions((state) => state.reset),
     useAlertLog((state) => state.reset),
     useFollows((state) => state.reset),
     useDeviceLocation((state) => state.reset),
-    useInstallRecord((state) => state.reset),
+    () => resetInstallRecord(installId),
     useInstall((state) => state.reset),
   ];
 
