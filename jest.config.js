@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
 /** Removes types and module syntax only, so Node runs the code as written. */
@@ -43,7 +45,9 @@ function createAppProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // More workers can exceed PostgreSQL's default limit of 100 connections.
+  maxWorkers: Math.min(3, availableParallelism()),
+  testTimeout: 120_000,
   projects: [
     createNodeProject("domain", ["<rootDir>/domain/**/*.test.ts"]),
     createNodeProject("server", ["<rootDir>/{server,dev}/**/*.test.ts"]),

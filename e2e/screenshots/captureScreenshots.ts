@@ -1,5 +1,6 @@
 // Usage: npm run screenshots -- [name pattern] [--variant light --variant dark]
 import { mkdir, readdir, writeFile } from "node:fs/promises";
+import os from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
@@ -13,12 +14,11 @@ import { captureGalleries } from "./captureGalleries";
 import { captureScene } from "./captureScene";
 import { renderContactSheet, type Screenshot } from "./contactSheet";
 import type { Scene } from "./scene";
-import { VARIANTS } from "./variants";
+import { VARIANTS, type Variant } from "./variants";
 
 const SCENE_DIRECTORY = path.join(__dirname, "scenes");
 const OUTPUT_DIRECTORY = path.join(__dirname, "output");
 const SCREENSHOTS_PER_SHEET = 5;
-const CONCURRENT_PAGE_COUNT = 2;
 
 /** Every `*Scenes.ts` file exports its list as `SCENES`. */
 async function loadScenes(): Promise<Scene[]> {
@@ -38,19 +38,40 @@ async function writeImage(name: string, png: Buffer): Promise<string> {
   return filePath;
 }
 
-async function writeContactSheets(
+type Capture = { scene: Scene; variant: Variant };
+
+/** Writes each screenshot and one sheet of them all. A failure sets the exit code. */
+async function captureSheet(
   browser: Browser,
-  screenshots: Screenshot[],
+  appUrl: string,
+  captures: Capture[],
 ): Promise<void> {
-  for (
-    let index = 0;
-    index < screenshots.length;
-    index += SCREENSHOTS_PER_SHEET
-  ) {
-    const group = screenshots.slice(index, index + SCREENSHOTS_PER_SHEET);
-    const png = await renderContactSheet(browser, group);
-    console.log(await writeImage(`sheets/${group[0]?.label}`, png));
+  const screenshots: Screenshot[] = [];
+  for (const { scene, variant } of captures) {
+    const label = `${scene.name}.${variant.name}`;
+    try {
+      const png = await captureScene(browser, appUrl, scene, variant);
+      await writeImage(label, png);
+      screenshots.push({ label, png });
+    } catch (error) {
+      console.error(`${label} failed:`, error);
+      process.exitCode = 1;
+    }
   }
+  const [first] = screenshots;
+  if (!first) return;
+  const sheet = await renderContactSheet(browser, screenshots);
+  console.log(await writeImage(`sheets/${first.label}`, sheet));
+}
+
+function groupBySheet(captures: Capture[]): Capture[][] {
+  const sheetCount = Math.ceil(captures.length / SCREENSHOTS_PER_SHEET);
+  return Array.from({ length: sheetCount }, (_, index) =>
+    captures.slice(
+      index * SCREENSHOTS_PER_SHEET,
+      (index + 1) * SCREENSHOTS_PER_SHEET,
+    ),
+  );
 }
 
 async function main(): Promise<void> {
@@ -68,23 +89,13 @@ async function main(): Promise<void> {
 
   const appServer = await startAppServer();
   const browser = await launchBrowser();
-  const screenshots: Screenshot[] = await pMap(
-    captures,
-    async ({ scene, variant }) => {
-      const label = `${scene.name}.${variant.name}`;
-      try {
-        const png = await captureScene(browser, appServer.url, scene, variant);
-        await writeImage(label, png);
-        return [{ label, png }];
-      } catch (error) {
-        console.error(`${label} failed:`, error);
-        process.exitCode = 1;
-        return [];
-      }
+  await pMap(
+    groupBySheet(captures),
+    (group) => captureSheet(browser, appServer.url, group),
+    {
+      concurrency: os.availableParallelism(),
     },
-    { concurrency: CONCURRENT_PAGE_COUNT },
-  ).then((results) => results.flat());
-  await writeContactSheets(browser, screenshots);
+  );
   for (const { label, png } of await captureGalleries(browser, namePattern)) {
     console.log(await writeImage(label, png));
   }
