@@ -40,7 +40,7 @@ describe.each([
 
   test("must be revalidated by every cache", async () => {
     expect((await sendRequest(path)).headers.get("cache-control")).toBe(
-      "no-cache",
+      "no-store",
     );
   });
 

@@ -24,7 +24,8 @@ export function sendDocument(
   reply: FastifyReply,
   { body, gzipBody, etag }: EncodedDocument,
 ): void {
-  reply.headers({ etag, "cache-control": "no-cache", vary: "Accept-Encoding" });
+  // The app sets its clock from `Date`, so a phone must not replay a response.
+  reply.headers({ etag, "cache-control": "no-store", vary: "Accept-Encoding" });
   if (headers["if-none-match"]?.includes(etag)) {
     reply.code(304).send();
     return;
