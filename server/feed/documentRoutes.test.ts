@@ -38,7 +38,7 @@ describe.each([
     expect(await response.json()).toHaveProperty("bridges.length", 15);
   });
 
-  test("must be revalidated by every cache", async () => {
+  test("is stored by no cache", async () => {
     expect((await sendRequest(path)).headers.get("cache-control")).toBe(
       "no-store",
     );
