@@ -37,10 +37,10 @@ export function LiveViewRow({ bridgeId, onPress, onEnd }: LiveViewRowProps) {
   const text = display && getBridgeText(display, nowMs, timeFormat);
   const status = display?.status ?? "unknown";
   const headline = text?.headline;
+  // "Closing soon" already says what the caption "closing in" would.
+  const caption = status === "closing_soon" ? null : headline?.caption;
   const detail = headline
-    ? [headline.caption, [headline.value, headline.unit].join("\u00A0")]
-        .join(" ")
-        .trim()
+    ? [caption, [headline.value, headline.unit].join("\u00A0")].join(" ").trim()
     : text?.ageText;
 
   const endButton = (

@@ -4,10 +4,12 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
-import { RADII, SCREEN_PADDING, SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
-const TAB_BAR_CLEARANCE = 80;
+/** Leaves the header's buttons, on both sides, uncovered. */
+const SIDE_MARGIN = MIN_TOUCH_SIZE + SPACING.md;
+const MAX_TEXT_SCALE = 1.3;
 const VISIBILITY_TIME_MS = 4000;
 
 type ToastMessageProps = { icon: IconName; message: string | undefined };
@@ -26,6 +28,7 @@ function ToastMessage({ icon, message }: ToastMessageProps) {
         variant="secondary"
         weight="semibold"
         color={theme.background}
+        maxScale={MAX_TEXT_SCALE}
         style={styles.message}
       >
         {message}
@@ -41,15 +44,15 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1 }) => <ToastMessage icon="alert-circle" message={text1} />,
 };
 
-/** Shows toasts above the tab bar. Touches pass through them. */
+/** Shows toasts over the screen's title, where no control is. Touches pass through them. */
 export function ToastOutlet() {
   const insets = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.outlet]}>
       <Toast
         config={TOAST_CONFIG}
-        position="bottom"
-        bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+        position="top"
+        topOffset={insets.top + SPACING.xs}
         visibilityTime={VISIBILITY_TIME_MS}
         swipeable={false}
       />
@@ -64,9 +67,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    marginHorizontal: SCREEN_PADDING,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    minHeight: MIN_TOUCH_SIZE,
+    marginHorizontal: SIDE_MARGIN,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
   },
   message: { flexShrink: 1 },

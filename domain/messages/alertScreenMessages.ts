@@ -28,7 +28,7 @@ const en = {
 
   permissionTitle: "Notifications are off",
   permissionMessage:
-    "Allow notifications for Bascule to hear when a bridge closes or reopens.",
+    "Allow Bascule’s notifications to find out when a bridge closes or reopens.",
   allowNotifications: "Allow notifications",
 
   channelNames: {
