@@ -93,6 +93,15 @@ test("a bridge with the same cause vessel is marked", () => {
   });
 });
 
+test("the cause vessel of a stale status marks no bridge", () => {
+  const stale = { causeVesselMmsi: "316000001", updatedAt: getTestInstant(-6) };
+  const crossings = rankCrossings(
+    [buildClosedBridge({ id: "queenston-st", ...stale })],
+    { bridge: buildClosedBridge(stale) },
+  );
+  expect(crossings.filter(({ hasSameVessel }) => hasSameVessel)).toEqual([]);
+});
+
 test("two bridges without a cause vessel do not share one", () => {
   expect(rankCrossings().some(({ hasSameVessel }) => hasSameVessel)).toBe(
     false,

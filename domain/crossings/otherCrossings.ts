@@ -1,3 +1,4 @@
+import { getCauseMmsi } from "../display/causeVessel";
 import { getVisibleStatus } from "../display/freshness";
 import { getDistanceMeters } from "../geography/distance";
 import type { Bridge, BridgeStatus } from "../schemas/bridge";
@@ -42,9 +43,9 @@ function findCrossing(
   const crossing = liftBridge ?? referenceData.fixedCrossings.find(isCrossing);
   const traffic = referenceData.bridges.find(isCrossing)?.traffic;
   if (!crossing || traffic === "rail_only") return null;
+  const causeMmsi = getCauseMmsi(bridge, nowMs);
   const hasSameCause =
-    bridge.causeVesselMmsi !== null &&
-    bridge.causeVesselMmsi === liftBridge?.causeVesselMmsi;
+    causeMmsi !== null && causeMmsi === liftBridge?.causeVesselMmsi;
   return {
     id: crossingId,
     names: crossing.names,

@@ -1,3 +1,4 @@
+import { getCauseMmsi } from "@bascule/domain/display/causeVessel";
 import {
   formatVesselSummary,
   getVesselName,
@@ -5,7 +6,6 @@ import {
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { getCauseMmsi } from "@/app/shared/map/vesselSelectors";
 import { VesselSheet } from "@/app/shared/map/VesselSheet";
 import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";

@@ -1,11 +1,11 @@
 import { rankOtherCrossings } from "@bascule/domain/crossings/otherCrossings";
+import { getCauseMmsi } from "@bascule/domain/display/causeVessel";
 import { getVisibleStatus } from "@bascule/domain/display/freshness";
 import { CROSSING_MESSAGES } from "@bascule/domain/messages/crossingMessages";
 import { listBridgesAhead } from "@bascule/domain/vessels/bridgesAhead";
 import { isVesselVisible } from "@bascule/domain/vessels/vesselExpiry";
 import { StackActions, useNavigation } from "@react-navigation/native";
 
-import { getCauseMmsi } from "@/app/shared/map/vesselSelectors";
 import { CrossingRow } from "@/components/CrossingRow";
 import { IconBadge } from "@/components/IconBadge";
 import { ListRow } from "@/components/ListRow";

@@ -1,3 +1,4 @@
+import { getCauseMmsi } from "@bascule/domain/display/causeVessel";
 import { getVesselName } from "@bascule/domain/map/vesselText";
 import type { Vessel } from "@bascule/domain/schemas/vessel";
 import { isVesselVisible } from "@bascule/domain/vessels/vesselExpiry";
@@ -12,8 +13,7 @@ import { useLocale } from "@/hooks/useMessages";
 
 import { MarkerButton } from "./MarkerButton";
 import { MARKER_Z_INDEXES } from "./markerOrder";
-import { useGlidingPose } from "./useGlidingPose";
-import { selectIsCauseVessel } from "./vesselSelectors";
+import { useInterpolatedPose } from "./useInterpolatedPose";
 
 type VesselMarkersProps = { onSelect?: (mmsi: string) => void };
 
@@ -28,8 +28,12 @@ const VesselMarker = memo(function VesselMarker({
   onSelect,
 }: VesselMarkerProps) {
   const locale = useLocale();
-  const isCause = useFeed((state) => selectIsCauseVessel(state, vessel.mmsi));
-  const pose = useGlidingPose(vessel, isAnimated);
+  const isCause = useFeed(({ bridgesById, nowMs }) =>
+    Object.values(bridgesById).some(
+      (bridge) => getCauseMmsi(bridge, nowMs) === vessel.mmsi,
+    ),
+  );
+  const pose = useInterpolatedPose(vessel, isAnimated);
   return (
     <MarkerButton
       label={getVesselName(vessel, locale)}

@@ -56,6 +56,20 @@ describe("a vessel marker", () => {
     expect(getHullRotation()).toBe("170deg");
   });
 
+  test("starts each move where the previous one ended", async () => {
+    const app = await renderVessel({ headingDeg: 100 });
+    const reportHeading = (headingDeg: number) =>
+      app.emitEvent({
+        type: "vessel.moved",
+        vessel: buildVessel({ headingDeg }),
+      });
+    await reportHeading(160);
+    await advanceTime(3 * SECOND_MS);
+    await reportHeading(180);
+    await advanceTime(SECOND_MS);
+    expect(getHullRotation()).toBe("170deg");
+  });
+
   test("stops at a new report", async () => {
     const app = await renderVessel({ headingDeg: 160 });
     await app.emitEvent({
