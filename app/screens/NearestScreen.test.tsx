@@ -20,6 +20,16 @@ describe("a Nearest request", () => {
     expect(getScreenTitle()).toBe("Larocque");
   });
 
+  test("opens the nearest bridge when the system is slow to report the link", async () => {
+    await renderApp({
+      device: LOCATED_DEVICE,
+      url: NEAREST_DEEP_LINK,
+      urlDelayMs: 2000,
+    });
+    await advanceTime(2000);
+    expect(getScreenTitle()).toBe("Larocque");
+  });
+
   test("opens the nearest bridge from a cold start by the control", async () => {
     await renderApp({
       device: { ...LOCATED_DEVICE, nearestRequestedAtMs: TEST_NOW_MS },
@@ -71,6 +81,21 @@ describe("a Nearest request", () => {
     await app.openUrl(NEAREST_DEEP_LINK);
     await advanceTime(1000);
     expect(screen.queryByText("Nearest is unavailable")).toBeNull();
+  });
+
+  test("leaves no blank screen beneath a link that interrupts it", async () => {
+    const app = await renderApp({ device: LOCATED_DEVICE });
+    jest
+      .spyOn(app.services.location, "getPermission")
+      .mockImplementation(
+        () => new Promise((resolve) => setTimeout(resolve, 1000, "granted")),
+      );
+    await app.openUrl(NEAREST_DEEP_LINK);
+    await app.openUrl("bascule://bridge/main-st");
+    await advanceTime(1000);
+    expect(getScreenTitle()).toBe("Main St");
+    await pressControl("Back");
+    expect(getScreenTitle()).toBe("Bridges");
   });
 
   test("never prompts for permission", async () => {

@@ -1,4 +1,5 @@
 import { resolveNearestBridgeId } from "@bascule/domain/navigation/nearestBridge";
+import { StackActions } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import type { StackScreenProps } from "@/app/navigation/routes";
@@ -15,7 +16,14 @@ export function NearestScreen({ navigation }: StackScreenProps<"Nearest">) {
 
   useEffect(() => {
     void refreshLocation().then(({ position }) => {
-      if (!navigation.isFocused()) return;
+      if (!navigation.isFocused()) {
+        // A later request is on top. With `target`, only this route is removed.
+        navigation.dispatch({
+          ...StackActions.pop(),
+          target: navigation.getState().key,
+        });
+        return;
+      }
       const { bridgeIds } = followsStore.getState();
       const bridgeId = resolveNearestBridgeId(position, bridgeIds);
       navigation.popTo("Tabs", { screen: "Bridges" });

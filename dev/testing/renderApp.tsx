@@ -41,6 +41,8 @@ export type RenderAppOptions = {
   services?: Partial<AppServices>;
   /** The deep link that launches the app. */
   url?: string;
+  /** How long the system takes to report `url`. */
+  urlDelayMs?: number;
 };
 
 /** Runs the fake timers and every promise that they settle. */
@@ -74,8 +76,16 @@ function stubLinking() {
   return (url: string) => listeners.forEach((listener) => listener({ url }));
 }
 
-async function launchApp(services: AppServices, url: string | null = null) {
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(url);
+async function launchApp(
+  services: AppServices,
+  { url, urlDelayMs }: Pick<RenderAppOptions, "url" | "urlDelayMs">,
+) {
+  jest.spyOn(Linking, "getInitialURL").mockImplementation(async () => {
+    if (urlDelayMs) {
+      await new Promise((resolve) => setTimeout(resolve, urlDelayMs));
+    }
+    return url ?? null;
+  });
   render(<BasculeApp services={services} />);
   await applyChange(() => {});
 }
@@ -106,7 +116,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     pushGateway: createStandInPushGateway(device, installApi),
     ...options.services,
   };
-  await launchApp(services, options.url);
+  await launchApp(services, options);
 
   return {
     device,
@@ -125,7 +135,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     /** Ends the app and launches it again on the same device and storage. */
     async restart(url?: string) {
       screen.unmount();
-      await launchApp(services, url);
+      await launchApp(services, { url });
     },
   };
 }
