@@ -75,7 +75,7 @@ function SheetModal({
   }, [isVisible]);
 
   function handleDismiss() {
-    // Only a dismissal that `isVisible` did not cause is news to the caller.
+    // `onClose` reports only a dismissal that `isVisible` did not cause.
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
     onClose();
@@ -164,7 +164,6 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: 36,
     height: 4,
-    marginBottom: -SPACING.sm,
     borderRadius: RADII.pill,
   },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },

@@ -82,9 +82,9 @@ export const FIXED_CROSSINGS: FixedCrossing[] = [
   {
     id: "madeleine-parent-bridge",
     names: {
-      en: "Madeleine Parent Bridge (A-30)",
-      fr: "Pont Madeleine-Parent (A-30)",
-      es: "Puente Madeleine-Parent (A-30)",
+      en: "Madeleine Parent Bridge",
+      fr: "Pont Madeleine-Parent",
+      es: "Puente Madeleine-Parent",
     },
     route: "A-30",
     lat: 45.30019,
