@@ -3,7 +3,7 @@ import type { SubscriptionOptions } from "../schemas/install";
 import { getSeawayLocalTime, isScheduleActive } from "./alertSchedule";
 
 export type SubscriberState = SubscriptionOptions & {
-  /** The last alert for this bridge that the device is known to have. */
+  /** The device's last alert for this bridge; null when that is uncertain. */
   lastAlertKind: AlertKind | null;
   /** The device may have a `closed` alert that no `reopened` has followed. */
   isAwaitingReopening: boolean;

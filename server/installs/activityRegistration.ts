@@ -10,7 +10,7 @@ type ActivityKey = { installId: string; activityId: string };
 function loadInstallActivities(database: Database, installId: string) {
   return database
     .selectFrom("liveActivities")
-    .select(["activityId", "bridgeId", "pushToken"])
+    .select(["activityId", "bridgeId"])
     .where("installId", "=", installId)
     .orderBy("bridgeId")
     .execute();
@@ -69,7 +69,11 @@ export async function registerActivity(
   if (existing) {
     await replaceActivityToken(transaction, key, pushToken);
   } else {
-    if (replaced) await deleteActivity(transaction, { installId, ...replaced });
+    if (replaced)
+      await deleteActivity(transaction, {
+        installId,
+        activityId: replaced.activityId,
+      });
     await transaction
       .insertInto("liveActivities")
       .values({ ...key, bridgeId, pushToken, startedAt: new Date(nowMs) })

@@ -2,7 +2,7 @@ import type { InstallRegistration } from "@bascule/domain/schemas/install";
 import { sql } from "kysely";
 
 import type { Database } from "../database/database";
-import { isOneOf } from "./isOneOf";
+import { isOneOf } from "../database/isOneOf";
 
 type TokenColumn = "pushToken" | "widgetPushToken";
 

@@ -26,7 +26,7 @@ type SubscriptionsTable = {
   includesClosingSoon: boolean;
   schedule: AlertSchedule | null;
   createdAt: Date;
-  /** The kind of the last alert that the push service accepted. */
+  /** The kind of the last alert sent; null unless the push service accepted it. */
   lastAlertKind: AlertKind | null;
   /** Set before a `closed` alert is sent, so that a crash cannot lose it. */
   isAwaitingReopening: Generated<boolean>;

@@ -1,8 +1,8 @@
 import type { WidgetRegistration } from "@bascule/domain/schemas/install";
 
 import type { Database } from "../database/database";
+import { isOneOf } from "../database/isOneOf";
 import { releaseToken } from "./installRepository";
-import { isOneOf } from "./isOneOf";
 
 /** Replaces the widget token and the bridges of the install's widgets. */
 export async function saveWidgets(

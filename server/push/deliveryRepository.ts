@@ -2,15 +2,15 @@ import type { BridgeAlert } from "@bascule/domain/schemas/alert";
 import { DAY_MS } from "@bascule/domain/time/durations";
 import { sql } from "kysely";
 
-import { isOneOf } from "../installs/isOneOf";
 import type { Database } from "../database/database";
+import { isOneOf } from "../database/isOneOf";
 import type { PendingAlertRow } from "./alertRepository";
 import { BATCH_SIZE, type BatchCursor } from "./pushBatches";
 
 export const ALERT_RETENTION_MS = 7 * DAY_MS;
 
 /** The next subscribers that have a token and no final result for `alert`. */
-export function loadUnservedSubscribers(
+export function loadPendingSubscribers(
   database: Database,
   alert: PendingAlertRow,
   { platform, afterInstallId }: BatchCursor,
@@ -42,23 +42,30 @@ export function loadUnservedSubscribers(
     .$narrowType<{ pushToken: string }>()
     .orderBy("subscriptions.installId")
     .limit(BATCH_SIZE);
-  // A retry for other devices is not news to someone who subscribed since.
+  // A retry excludes the subscriptions that were created after the first attempt.
   return alert.firstSentAt === null
     ? query.execute()
     : query.where("createdAt", "<=", alert.firstSentAt).execute();
 }
 export type SubscriberRow = Awaited<
-  ReturnType<typeof loadUnservedSubscribers>
+  ReturnType<typeof loadPendingSubscribers>
 >[number];
 
-export async function markAwaitingReopening(
+/**
+ * Call before `alert` is sent. A push can arrive although its result is lost in
+ * a timeout or a crash, so each device's last alert is unknown from here on.
+ */
+export async function markDeliveriesStarted(
   database: Database,
-  bridgeId: string,
+  { bridgeId, kind }: BridgeAlert,
   installIds: readonly string[],
 ): Promise<void> {
   await database
     .updateTable("subscriptions")
-    .set({ isAwaitingReopening: true })
+    .set({
+      lastAlertKind: null,
+      ...(kind === "closed" && { isAwaitingReopening: true }),
+    })
     .where("bridgeId", "=", bridgeId)
     .where(isOneOf("installId", installIds))
     .execute();

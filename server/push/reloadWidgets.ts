@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
 import type { Database } from "../database/database";
-import { isOneOf } from "../installs/isOneOf";
+import { isOneOf } from "../database/isOneOf";
 import {
   BATCH_SIZE,
   listInstallIds,

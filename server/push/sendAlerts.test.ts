@@ -204,6 +204,22 @@ describe("deduplication", () => {
     expect(server.listAlertKinds(install)).toEqual(["closed", "reopened"]);
   });
 
+  test("a repeated closed follows a reopened that was delivered without an answer", async () => {
+    const install = await createSubscriber();
+    await server.changeStatus("closed");
+    server.apns.setFault(() => "hang_after_delivery");
+    await server.changeStatus("open");
+    server.apns.setFault(null);
+    await server.changeStatus("closed");
+    await server.advanceTime(2 * MINUTE_MS);
+
+    expect(server.listAlertKinds(install)).toEqual([
+      "closed",
+      "reopened",
+      "closed",
+    ]);
+  });
+
   test("a delayed alert survives a restart", async () => {
     const install = await createSubscriber();
     await closeReopenAndClose();

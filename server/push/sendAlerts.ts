@@ -9,14 +9,14 @@ import {
   rescheduleAlert,
   type PendingAlertRow,
 } from "./alertRepository";
+import { buildPerLocale } from "./buildPerLocale";
 import {
-  loadUnservedSubscribers,
-  markAwaitingReopening,
+  loadPendingSubscribers,
+  markDeliveriesStarted,
   recordAcceptedDeliveries,
   recordRejectedDeliveries,
   type SubscriberRow,
 } from "./deliveryRepository";
-import { buildPerLocale } from "./buildPerLocale";
 import {
   listInstallIds,
   selectByOutcome,
@@ -61,13 +61,7 @@ async function prepareAlertPushes(
   );
   if (recipients.length === 0) return [];
   if (!(await markAlertSent(database, alert, nowMs))) return null;
-  if (alert.kind === "closed") {
-    await markAwaitingReopening(
-      database,
-      alert.bridgeId,
-      listInstallIds(recipients),
-    );
-  }
+  await markDeliveriesStarted(database, alert, listInstallIds(recipients));
   const messages = buildPerLocale((locale) =>
     buildAlertMessage(alert, locale, nowMs),
   );
@@ -100,7 +94,7 @@ async function sendToSubscribers(
   let isInterrupted = false;
   const results = await sendInBatches(context, {
     loadRows: async (cursor) =>
-      isInterrupted ? [] : loadUnservedSubscribers(database, alert, cursor),
+      isInterrupted ? [] : loadPendingSubscribers(database, alert, cursor),
     async preparePushes(subscribers) {
       const pushes = await prepareAlertPushes(context, alert, subscribers);
       if (pushes === null) isInterrupted = true;
