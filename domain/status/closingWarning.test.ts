@@ -4,7 +4,7 @@ import {
   TEST_NOW_MS,
 } from "@/dev/builders/domainBuilders";
 
-import { getClosingWarning } from "./closingWarning";
+import { getClosingWarning, selectNextArrivalMs } from "./closingWarning";
 import { EMPTY_VESSEL_ASSESSMENT } from "./observations";
 
 function getWarningForArrival(arrivalMinuteOffset, overrides = {}) {
@@ -85,3 +85,28 @@ test("a vessel that waits in a lock warns without a time", () => {
   });
   expect(warning).toEqual({ closingAtMs: null, vesselMmsi: "316000001" });
 });
+
+test.each([
+  [23, getTestTimeMs(15)],
+  [23.1, null],
+])(
+  "a vessel without a time and an arrival in %d minutes give closingAtMs=%s",
+  (arrivalMinuteOffset, expectedMs) => {
+    expect(
+      getWarningForArrival(arrivalMinuteOffset, buildVesselWarning(null)),
+    ).toMatchObject({ closingAtMs: expectedMs });
+  },
+);
+
+test.each([
+  [18, 18],
+  [18.1, -5],
+])(
+  "of a late arrival and one in %d minutes, the next is that of minute %d",
+  (minuteOffset, expectedMinuteOffset) => {
+    const arrivalsMs = [getTestTimeMs(minuteOffset), getTestTimeMs(-5)];
+    expect(selectNextArrivalMs(arrivalsMs, TEST_NOW_MS)).toBe(
+      getTestTimeMs(expectedMinuteOffset),
+    );
+  },
+);

@@ -11,7 +11,7 @@ const WARNING_RELEASE_LEAD_MS = 15 * MINUTE_MS;
 const CLOSING_BEFORE_ARRIVAL_MS = 8 * MINUTE_MS;
 
 /** An announced arrival that is further in the past announces no lift. */
-export const MAX_ARRIVAL_DELAY_MS = 15 * MINUTE_MS;
+const MAX_ARRIVAL_DELAY_MS = 15 * MINUTE_MS;
 
 export type ClosingWarning = {
   /** Null when the time is unknown or has passed. */
@@ -28,6 +28,25 @@ export type WarningInput = {
   nowMs: number;
 };
 
+/**
+ * The earliest of the announced `arrivalsMs` that can still cause a lift. A
+ * past arrival may have been served, so it must not hide one that warns.
+ */
+export function selectNextArrivalMs(
+  arrivalsMs: readonly number[],
+  nowMs: number,
+): number | null {
+  const pendingArrivalsMs = arrivalsMs
+    .filter((arrivalMs) => nowMs - arrivalMs <= MAX_ARRIVAL_DELAY_MS)
+    .sort((first, second) => first - second);
+  const imminentArrivalMs = pendingArrivalsMs.find(
+    (arrivalMs) =>
+      arrivalMs > nowMs &&
+      arrivalMs - CLOSING_BEFORE_ARRIVAL_MS - nowMs <= WARNING_LEAD_MS,
+  );
+  return imminentArrivalMs ?? pendingArrivalsMs[0] ?? null;
+}
+
 function getAnnouncedClosingMs({
   reading,
   reopenedAtMs,
@@ -40,11 +59,21 @@ function getAnnouncedClosingMs({
   return isServed || isExpired ? null : arrivalMs - CLOSING_BEFORE_ARRIVAL_MS;
 }
 
+function getExpectedClosingMs(input: WarningInput): number | null {
+  const { warning } = input.vessels;
+  const announcedMs = getAnnouncedClosingMs(input);
+  if (warning === null) return announcedMs;
+  // A distant arrival is another vessel's, and would promise too much time.
+  const isNear =
+    announcedMs !== null &&
+    announcedMs - input.nowMs <= WARNING_RELEASE_LEAD_MS;
+  return warning.closingAtMs ?? (isNear ? announcedMs : null);
+}
+
 /** The warning for a bridge that is open to traffic, or null without one. */
 export function getClosingWarning(input: WarningInput): ClosingWarning | null {
   const { reading, vessels, isWarningInForce, nowMs } = input;
-  const closingAtMs =
-    vessels.warning?.closingAtMs ?? getAnnouncedClosingMs(input);
+  const closingAtMs = getExpectedClosingMs(input);
   const leadMs = isWarningInForce ? WARNING_RELEASE_LEAD_MS : WARNING_LEAD_MS;
   const isWarning =
     reading.status === "closing_soon" ||

@@ -1,4 +1,4 @@
-import { MAX_ARRIVAL_DELAY_MS } from "@bascule/domain/status/closingWarning";
+import { selectNextArrivalMs } from "@bascule/domain/status/closingWarning";
 
 import { CLOCK_TIME_PATTERN, resolveNearestTime } from "./wallClock";
 
@@ -12,14 +12,12 @@ export function isArrivalText(text: string): boolean {
   return text.search(ARRIVAL) >= 0 || NO_ARRIVAL.test(text);
 }
 
-/** The earliest arrival in `texts` that can still cause a lift. */
 export function findNextArrivalMs(
   texts: readonly string[],
   nowMs: number,
 ): number | null {
   const arrivalsMs = texts
     .flatMap((text) => [...text.matchAll(ARRIVAL)])
-    .map(([, clockTime = ""]) => resolveNearestTime(clockTime, nowMs))
-    .filter((arrivalMs) => nowMs - arrivalMs <= MAX_ARRIVAL_DELAY_MS);
-  return arrivalsMs.length > 0 ? Math.min(...arrivalsMs) : null;
+    .map(([, clockTime = ""]) => resolveNearestTime(clockTime, nowMs));
+  return selectNextArrivalMs(arrivalsMs, nowMs);
 }

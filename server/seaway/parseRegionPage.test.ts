@@ -233,6 +233,14 @@ describe("the card layout", () => {
     expect(reading?.nextLiftAtMs).toBe(getTorontoTimeMs("05:55"));
   });
 
+  test("a lift whose time has passed does not hide one that is about to close the road", () => {
+    const reading = readLarocque({
+      statusText: "Available",
+      detailTexts: ["Commercial Vessel: 05:35", "Commercial Vessel: 05:50"],
+    });
+    expect(reading?.nextLiftAtMs).toBe(getTorontoTimeMs("05:50"));
+  });
+
   test("a maintenance row is a window and not a lift", () => {
     const reading = readLarocque({
       statusText: "Available",
