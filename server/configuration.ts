@@ -1,13 +1,17 @@
 import { z } from "zod";
 
 import {
+  parseVariables,
+  tcpAddressSchema,
+  type Environment,
+} from "./environment";
+import {
   parsePushConfiguration,
   type PushConfiguration,
 } from "./push/pushConfiguration";
 import type { PollIntervals } from "./seaway/pollDelay";
 import type { SeawayConnection } from "./seaway/seawayClient";
-
-type Environment = Record<string, string | undefined>;
+import type { AisAddress } from "./vessels/aisConnection";
 
 const MAX_DURATION_MS = 60_000;
 
@@ -17,15 +21,6 @@ const durationSchema = z.coerce.number().int().min(10).max(MAX_DURATION_MS);
 function splitList(text: string): string[] {
   return text.split(",").map((item) => item.trim());
 }
-
-const tcpAddressSchema = z
-  .string()
-  .regex(/^[\w.-]+:\d+$/, "Expected a comma-separated list of host:port")
-  .transform((address) => {
-    const [host = "", port] = address.split(":");
-    return { host, port: Number(port) };
-  })
-  .refine(({ port }) => port >= 1 && port <= 65_535, "Expected a valid port");
 
 const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
@@ -73,22 +68,9 @@ export type Configuration = {
   rateLimitPerMinute: number;
   feedLimits: { maxConnections: number; maxConnectionsPerAddress: number };
   seaway: SeawayConfiguration;
-  aisAddresses: { host: string; port: number }[];
+  aisAddresses: AisAddress[];
   push: PushConfiguration;
 };
-
-/** The error names each invalid variable and omits its value, a possible secret. */
-function parseVariables<Schema extends z.ZodType>(
-  schema: Schema,
-  environment: Environment,
-): z.output<Schema> {
-  const nonEmptyEntries = Object.entries(environment).filter(
-    ([, value]) => value !== "",
-  );
-  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
-  if (result.success) return result.data;
-  throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
-}
 
 export function parseSeawayConfiguration(
   environment: Environment,

@@ -71,7 +71,7 @@ async function startParts(
 
   await registerFeedRoute(app, hub, configuration.feedLimits);
   registerDocumentRoutes(app, source);
-  await registerInstallRoutes(app, { database, clock });
+  registerInstallRoutes(app, { database, clock });
   registerHealthRoute(app, {
     ...source,
     isAisConfigured: configuration.aisAddresses.length > 0,

@@ -1,10 +1,10 @@
 import { TZDate } from "@date-fns/tz";
 
 import type { AlertSchedule } from "../schemas/install";
+import { MINUTES_PER_HOUR } from "../time/durations";
 import { SEAWAY_TIME_ZONE } from "../time/instants";
 
 const DAYS_PER_WEEK = 7;
-const MINUTES_PER_HOUR = 60;
 
 /** What a clock at the bridge shows. `weekday` 0 is Sunday. */
 export type LocalTime = { weekday: number; minuteOfDay: number };

@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS } from "../time/durations";
 /** Two alerts of one kind for one bridge are at least this far apart. */
 const DEDUPLICATION_WINDOW_MS = 2 * MINUTE_MS;
 
-/** An older alert is no longer news, even if it is still true. */
+/** An older alert is discarded, even if it is still true. */
 const MAX_ALERT_AGE_MS = HOUR_MS;
 
 const TRUE_STATUSES: Record<AlertKind, KnownStatus[]> = {

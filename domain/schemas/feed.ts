@@ -24,7 +24,7 @@ export const helloMessageSchema = z.object({
 });
 export type HelloMessage = z.infer<typeof helloMessageSchema>;
 
-export const heartbeatSchema = z.object({
+const heartbeatSchema = z.object({
   type: z.literal("heartbeat"),
   serverTime: instantSchema,
   /** The last successful read of each region that has been read. */

@@ -1,11 +1,12 @@
 import { z } from "zod";
 
+import { MINUTES_PER_DAY } from "../time/durations";
 import { localeSchema } from "./common";
 
 const MAX_PUSH_TOKEN_LENGTH = 1024;
 const MAX_TIME_RANGE_COUNT = 2;
 const MAX_WIDGET_BRIDGE_COUNT = 50;
-const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
+const LAST_MINUTE_OF_DAY = MINUTES_PER_DAY - 1;
 
 const pushTokenSchema = z
   .string()
@@ -24,13 +25,13 @@ export const installRegistrationSchema = z.object({
 export type InstallRegistration = z.infer<typeof installRegistrationSchema>;
 
 /** Minutes after midnight. `endMinute <= startMinute` ends on the next day. */
-export const timeRangeSchema = z.object({
+const timeRangeSchema = z.object({
   startMinute: minuteOfDaySchema,
   endMinute: minuteOfDaySchema,
 });
 export type TimeRange = z.infer<typeof timeRangeSchema>;
 
-export const alertScheduleSchema = z.object({
+const alertScheduleSchema = z.object({
   /** The days on which a range starts; 0 is Sunday. */
   weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
   timeRanges: z.array(timeRangeSchema).min(1).max(MAX_TIME_RANGE_COUNT),

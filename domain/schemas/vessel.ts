@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { coordinatesSchema, instantSchema } from "./common";
 
-export const vesselTypeSchema = z.enum([
+const vesselTypeSchema = z.enum([
   "cargo",
   "tanker",
   "passenger",

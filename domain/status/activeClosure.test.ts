@@ -138,6 +138,12 @@ describe("the tracked estimate", () => {
     ).toBeNull();
   });
 
+  test("restarts when lowering follows a gap that can hide a reopening", () => {
+    expect(getBridge([0, LOWERING], [6, LOWERING]).trackedReopenAt).toBe(
+      getTestInstant(8),
+    );
+  });
+
   test("follows the vessel before lowering", () => {
     expect(getBridge([0, RAISING, PASSING_VESSEL]).trackedReopenAt).toBe(
       getTestInstant(9),

@@ -122,6 +122,13 @@ describe("the estimate", () => {
     });
   });
 
+  test("does not move within a minute while it is overdue", () => {
+    expect(
+      estimateFromHistory(TEST_NOW_MS, quartiles, getTestTimeMs(17.9))
+        .reopenAtMs,
+    ).toBe(getTestTimeMs(22));
+  });
+
   test("is 5 minutes from now and overdue after the 75th percentile", () => {
     expect(
       estimateFromHistory(TEST_NOW_MS, quartiles, getTestTimeMs(17)),

@@ -4,7 +4,7 @@ import { getPercentile } from "./percentile";
 
 export const MAX_SAMPLE_COUNT = 20;
 export const MIN_SAMPLE_COUNT = 3;
-export const MAX_SAMPLE_AGE_MS = 90 * DAY_MS;
+const MAX_SAMPLE_AGE_MS = 90 * DAY_MS;
 export const OVERDUE_EXTENSION_MS = 5 * MINUTE_MS;
 
 /** The 25th, 50th and 75th percentile of a bridge's closure durations. */

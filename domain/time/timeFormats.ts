@@ -69,7 +69,7 @@ export function formatSeawayDate(timeMs: number, locale: Locale): string {
   });
 }
 
-export function isSameCalendarDay(
+function isSameCalendarDay(
   firstMs: number,
   secondMs: number,
   timeFormat: TimeFormat,

@@ -72,6 +72,11 @@ describe("measureLift", () => {
     expect(sample?.clearanceMs).toBe(expected);
   });
 
+  test("the passage of a small craft gives no sample", () => {
+    const track = buildPassedTrack(-3, { type: "pleasure" });
+    expect(measureLift([track], closure, start)).toBeNull();
+  });
+
   test("a closure without a passage gives no sample", () => {
     const track = buildTrack([{ distanceMeters: 400 }]);
     expect(measureLift([track], closure, start)).toBeNull();

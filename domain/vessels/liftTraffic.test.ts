@@ -195,6 +195,14 @@ describe("the reopening time", () => {
     expect(getReopenMs([track], { id: "carlton-st" })).toBeNull();
   });
 
+  test("is not projected for a ship that must first pass a lock", () => {
+    const id = "glendale-ave";
+    const track = buildTrack([{ bridgeId: id, distanceMeters: 1200 }]);
+    const liftDistanceMeters = { upbound: 1500, downbound: 1500 };
+    const calibration = { ...DEFAULT_CALIBRATION, liftDistanceMeters };
+    expect(getReopenMs([track], { id }, calibration)).toBeNull();
+  });
+
   test("follows a passage at a bridge with a lock", () => {
     const track = buildPassedTrack(-1, { bridgeId: "carlton-st" });
     expect(getReopenMs([track], { id: "carlton-st" })).toBe(

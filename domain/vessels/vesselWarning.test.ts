@@ -204,6 +204,20 @@ describe("at a lock", () => {
     expect(getWarning([track], { state })).toBeNull();
   });
 
+  test.each([
+    [2.9, UNTIMED_WARNING],
+    [3, null],
+  ])(
+    "a report of %d minutes ago starts the warning %j",
+    (minuteOffset, expected) => {
+      const track = buildStoppedTrack(300, 10, { bridgeId });
+      const openState = buildBridgeState({ id: bridgeId });
+      expect(getWarning([track], { state: openState, minuteOffset })).toEqual(
+        expected,
+      );
+    },
+  );
+
   test("a vessel that was never observed to move does not warn", () => {
     const track = buildTrack([{ bridgeId, distanceMeters: 300, speedKn: 0 }]);
     const openState = buildBridgeState({ id: bridgeId });

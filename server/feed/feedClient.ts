@@ -27,7 +27,7 @@ function isHelloMessage(text: string): boolean {
  * client that missed a status would take the next heartbeat as confirming it.
  */
 export class FeedClient {
-  private hasSaidHello = false;
+  private hasReceivedHello = false;
   private isPongPending = false;
   private frameCount = 0;
 
@@ -44,18 +44,18 @@ export class FeedClient {
     });
     webSocket.on("message", (data) => {
       this.countFrame();
-      if (this.hasSaidHello || !isHelloMessage(data.toString())) {
+      if (this.hasReceivedHello || !isHelloMessage(data.toString())) {
         webSocket.close(POLICY_VIOLATION_CODE, "Expected one hello message");
         return;
       }
-      this.hasSaidHello = true;
+      this.hasReceivedHello = true;
       this.send(getInitialMessages());
     });
   }
 
   /** Writes `messages` in one system call. Does nothing before the hello. */
   send(messages: readonly Buffer[]): void {
-    if (!this.hasSaidHello) return;
+    if (!this.hasReceivedHello) return;
     if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) {
       this.webSocket.terminate();
       return;
@@ -80,7 +80,10 @@ export class FeedClient {
   }
 
   enforceHelloTimeout(nowMs: number): void {
-    if (!this.hasSaidHello && nowMs - this.connectedAtMs > HELLO_TIMEOUT_MS) {
+    if (
+      !this.hasReceivedHello &&
+      nowMs - this.connectedAtMs > HELLO_TIMEOUT_MS
+    ) {
       this.webSocket.close(POLICY_VIOLATION_CODE, "No hello message");
     }
   }

@@ -4,10 +4,10 @@ import type { Logger } from "pino";
 import { listenForChanges } from "../database/changeChannel";
 import type { Database } from "../database/database";
 import { runDatabaseSession } from "../database/databaseSession";
-import { createTrigger } from "../sleep";
 import { loadLastAisMessageTimeMs } from "../status/aisReceptionRepository";
 import { loadBridgeStates } from "../status/bridgeStateRepository";
 import { loadRecentClosures } from "../status/closureRepository";
+import { createTrigger } from "../trigger";
 import { loadVessels } from "../vessels/vesselRepository";
 import type { FeedState } from "./feedState";
 

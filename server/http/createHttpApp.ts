@@ -9,10 +9,7 @@ import fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from "fastify";
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
 
 import { isDatabaseUnavailableError } from "../database/databaseErrors";
 import { RequestError } from "./requestError";
@@ -81,7 +78,6 @@ export async function createHttpApp(
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   await app.register(rateLimit, {
     max: rateLimitPerMinute,

@@ -10,11 +10,9 @@ import {
   type FeedState,
 } from "../feed/feedState";
 import type { FeedSource } from "../feed/stateCache";
-import type { PushService } from "../push/pushService";
+import type { PushHealth } from "../push/pushService";
 
 const MAX_PUSH_DELAY_SEC = 60;
-
-type PushHealth = Awaited<ReturnType<PushService["getHealth"]>>;
 
 type RegionHealth = {
   id: string;

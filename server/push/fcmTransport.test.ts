@@ -69,6 +69,16 @@ test("Retry-After is reported in milliseconds", async () => {
   expect(await sendAlert()).toMatchObject({ retryAfterMs: 20_000 });
 });
 
+test("Retry-After delays a retry by at most 15 minutes", async () => {
+  fcm.setFault(() => ({
+    status: 503,
+    reason: "UNAVAILABLE",
+    retryAfterSec: 86_400,
+  }));
+
+  expect(await sendAlert()).toMatchObject({ retryAfterMs: 900_000 });
+});
+
 test("throttling without Retry-After waits a minute", async () => {
   fcm.setFault(() => ({ status: 429, reason: "QUOTA_EXCEEDED" }));
 

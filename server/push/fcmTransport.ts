@@ -1,11 +1,12 @@
 import { Agent as HttpAgent } from "node:http";
 import { Agent as HttpsAgent } from "node:https";
 
-import { MINUTE_MS, SECOND_MS } from "@bascule/domain/time/durations";
+import { MINUTE_MS } from "@bascule/domain/time/durations";
 import axios, { isAxiosError, type AxiosResponse } from "axios";
 import pLimit from "p-limit";
 import { z } from "zod";
 
+import { getRetryAfterMs } from "../http/retryAfter";
 import { createAccessTokenCache, readServiceAccount } from "./fcmAccessToken";
 import { buildFcmMessage } from "./fcmMessage";
 import type { FcmConfiguration } from "./pushConfiguration";
@@ -41,12 +42,6 @@ function getErrorCode({ data, status }: AxiosResponse): string {
   return detail?.errorCode ?? `status_${status}`;
 }
 
-function getRetryAfterMs({ headers, status }: AxiosResponse): number {
-  const delaySec = Number(headers["retry-after"]);
-  if (delaySec > 0) return delaySec * SECOND_MS;
-  return status === 429 ? DEFAULT_THROTTLE_DELAY_MS : 0;
-}
-
 function classifyResponse(response: AxiosResponse): PushResult {
   const { status } = response;
   if (status === 200) return { outcome: "accepted" };
@@ -55,7 +50,9 @@ function classifyResponse(response: AxiosResponse): PushResult {
   const isAccessTokenRefused =
     status === 401 && reason !== "THIRD_PARTY_AUTH_ERROR";
   if (isAccessTokenRefused || status === 429 || status >= 500) {
-    const retryAfterMs = getRetryAfterMs(response);
+    const defaultDelayMs = status === 429 ? DEFAULT_THROTTLE_DELAY_MS : 0;
+    const retryAfterMs =
+      getRetryAfterMs(response, Date.now()) || defaultDelayMs;
     return { outcome: "transient_failure", reason, retryAfterMs };
   }
   return { outcome: "rejected", reason };

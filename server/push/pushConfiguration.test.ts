@@ -24,6 +24,11 @@ test("APNS_ADDRESS gives the host and the port", () => {
   });
 });
 
+test("APNS_ADDRESS with an invalid port is refused by name", () => {
+  const environment = { ...APNS_VARIABLES, APNS_ADDRESS: "127.0.0.1:70000" };
+  expect(() => parsePushConfiguration(environment)).toThrow("APNS_ADDRESS");
+});
+
 test.each(Object.keys(APNS_VARIABLES))("the APNs group needs %s", (name) => {
   const environment = { ...APNS_VARIABLES, [name]: undefined };
   expect(() => parsePushConfiguration(environment)).toThrow(name);

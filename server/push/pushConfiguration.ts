@@ -1,9 +1,13 @@
 import { z } from "zod";
 
-const HOST_AND_PORT_PATTERN = /^[\w.-]+:\d{1,5}$/;
+import {
+  parseVariables,
+  tcpAddressSchema,
+  type Environment,
+} from "../environment";
 
 const apnsEnvironmentSchema = z.object({
-  APNS_ADDRESS: z.string().regex(HOST_AND_PORT_PATTERN, "Expected host:port"),
+  APNS_ADDRESS: tcpAddressSchema,
   APNS_KEY_FILE: z.string().min(1),
   APNS_KEY_ID: z.string().length(10),
   APNS_TEAM_ID: z.string().length(10),
@@ -31,42 +35,28 @@ export type PushConfiguration = {
   fcm: FcmConfiguration | null;
 };
 
-type Environment = Record<string, string | undefined>;
-
 /** Null when no variable of the group is set; throws when only some are. */
 function parseOptionalGroup<Schema extends z.ZodObject>(
   schema: Schema,
   environment: Environment,
 ): z.output<Schema> | null {
   const isSet = Object.keys(schema.shape).some((name) => environment[name]);
-  if (!isSet) return null;
-  const result = schema.safeParse(environment);
-  if (result.success) return result.data;
-  throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
-}
-
-function parseApnsConfiguration(
-  environment: Environment,
-): ApnsConfiguration | null {
-  const variables = parseOptionalGroup(apnsEnvironmentSchema, environment);
-  if (variables === null) return null;
-  const separatorIndex = variables.APNS_ADDRESS.indexOf(":");
-  return {
-    host: variables.APNS_ADDRESS.slice(0, separatorIndex),
-    port: Number(variables.APNS_ADDRESS.slice(separatorIndex + 1)),
-    keyFile: variables.APNS_KEY_FILE,
-    keyId: variables.APNS_KEY_ID,
-    teamId: variables.APNS_TEAM_ID,
-    bundleId: variables.APNS_BUNDLE_ID,
-  };
+  return isSet ? parseVariables(schema, environment) : null;
 }
 
 export function parsePushConfiguration(
   environment: Environment,
 ): PushConfiguration {
+  const apnsVariables = parseOptionalGroup(apnsEnvironmentSchema, environment);
   const fcmVariables = parseOptionalGroup(fcmEnvironmentSchema, environment);
   return {
-    apns: parseApnsConfiguration(environment),
+    apns: apnsVariables && {
+      ...apnsVariables.APNS_ADDRESS,
+      keyFile: apnsVariables.APNS_KEY_FILE,
+      keyId: apnsVariables.APNS_KEY_ID,
+      teamId: apnsVariables.APNS_TEAM_ID,
+      bundleId: apnsVariables.APNS_BUNDLE_ID,
+    },
     fcm: fcmVariables && {
       serviceAccountFile: fcmVariables.FCM_SERVICE_ACCOUNT_FILE,
       baseUrl: fcmVariables.FCM_BASE_URL,

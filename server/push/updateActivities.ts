@@ -27,14 +27,14 @@ import {
   type OutgoingPush,
 } from "./pushBatches";
 import { buildActivityMessage } from "./pushMessages";
-import { type PushContext, type PushTask } from "./pushTask";
+import type { PushContext, PushTask } from "./pushTask";
 import { getRetryDelayMs } from "./retryDelay";
 
 type ActivityPlan = {
   activity: ActivityRow;
   content: ActivityContent;
   push: ActivityPush | null;
-  /** When the activity needs attention again, unless `push` fails. */
+  /** The time of the activity's next run, unless `push` fails. */
   nextDueAtMs: number;
 };
 

@@ -72,13 +72,21 @@ test("the region's page is requested in English", async () => {
   expect(request.headers["accept-language"]).toBe("en-CA");
 });
 
-test("a Latin-1 page is decoded", async () => {
-  const { pages } = await startPolling((_, response) =>
-    response.end(Buffer.from(PAGE, "latin1")),
-  );
-  const { readingsByBridgeId } = await waitUntil(() => pages[0]);
-  expect(readingsByBridgeId.get("sainte-catherine")?.status).toBe("closed");
-});
+test.each([
+  ["header", "text/html; charset=iso-8859-1", PAGE],
+  ["markup", "text/html", PAGE.replace("utf-8", "iso-8859-1")],
+])(
+  "a page is decoded with the charset in its %s",
+  async (_source, contentType, html) => {
+    const { pages } = await startPolling((_, response) =>
+      response
+        .setHeader("content-type", contentType)
+        .end(Buffer.from(html, "latin1")),
+    );
+    const { readingsByBridgeId } = await waitUntil(() => pages[0]);
+    expect(readingsByBridgeId.get("sainte-catherine")?.status).toBe("closed");
+  },
+);
 
 test("a request that hangs times out before the next one starts", async () => {
   const { requests, warnings } = await startPolling(() => {}, 100);

@@ -1,21 +1,18 @@
 import type { CatalogRegion } from "@bascule/domain/catalog/regions";
 import type { Bridge } from "@bascule/domain/schemas/bridge";
 import type { Clock } from "@bascule/domain/time/instants";
+import { isAxiosError } from "axios";
 import type { Logger } from "pino";
 
+import { getRetryAfterMs } from "../http/retryAfter";
 import { sleepUnlessAborted } from "../sleep";
 import { parseRegionPage, type RegionPage } from "./parseRegionPage";
 import {
   getBackoffMs,
   getPollIntervalMs,
-  parseRetryAfterMs,
   type PollIntervals,
 } from "./pollDelay";
-import {
-  fetchRegionPage,
-  getRetryAfterHeader,
-  type SeawayConnection,
-} from "./seawayClient";
+import { fetchRegionPage, type SeawayConnection } from "./seawayClient";
 
 export type PollOptions = {
   seaway: SeawayConnection & PollIntervals;
@@ -60,7 +57,8 @@ export async function pollRegion(
   function recordFailure(error: unknown): number {
     if (signal.aborted) return 0;
     failureCount += 1;
-    const retryAfterMs = parseRetryAfterMs(getRetryAfterHeader(error), clock());
+    const response = isAxiosError(error) ? error.response : undefined;
+    const retryAfterMs = getRetryAfterMs(response, clock());
     const delayMs = getBackoffMs(failureCount, retryAfterMs, seaway);
     logger.warn({ err: error, failureCount, delayMs }, "Poll failed");
     return delayMs;

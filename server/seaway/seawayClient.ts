@@ -1,7 +1,8 @@
-import { isUtf8 } from "node:buffer";
+import { MIMEType } from "node:util";
 
 import type { CatalogRegion } from "@bascule/domain/catalog/regions";
-import axios, { isAxiosError, type AxiosResponse } from "axios";
+import axios, { type AxiosResponse } from "axios";
+import { decodeBuffer } from "encoding-sniffer";
 
 const MAX_PAGE_BYTES = 1024 * 1024;
 const MAX_REDIRECT_COUNT = 3;
@@ -33,6 +34,17 @@ function requestPage(
   });
 }
 
+/** A bridge's name has accents, so the page's declared charset matters. */
+function decodePage({ data, headers }: AxiosResponse<Buffer>): string {
+  const { params } = new MIMEType(
+    String(headers["content-type"] ?? "text/html"),
+  );
+  return decodeBuffer(data, {
+    transportLayerEncodingLabel: params.get("charset") ?? undefined,
+    defaultEncoding: "utf-8",
+  });
+}
+
 export async function fetchRegionPage(
   { baseUrl, timeoutMs }: SeawayConnection,
   region: CatalogRegion,
@@ -45,8 +57,7 @@ export async function fetchRegionPage(
   stopSignal?.addEventListener("abort", abortRequest);
   try {
     const url = new URL(region.upstreamPath, baseUrl);
-    const { data } = await requestPage(url, controller.signal);
-    return data.toString(isUtf8(data) ? "utf8" : "latin1");
+    return decodePage(await requestPage(url, controller.signal));
   } catch (error) {
     if (!controller.signal.aborted) throw error;
     throw new Error(`No complete response within timeoutMs=${timeoutMs}`);
@@ -54,11 +65,4 @@ export async function fetchRegionPage(
     clearTimeout(timer);
     stopSignal?.removeEventListener("abort", abortRequest);
   }
-}
-
-/** The `Retry-After` header of the response that caused `error`. */
-export function getRetryAfterHeader(error: unknown): string | null {
-  if (!isAxiosError(error)) return null;
-  const header: unknown = error.response?.headers["retry-after"];
-  return typeof header === "string" ? header : null;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from "@bascule/domain/time/durations";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@bascule/domain/time/durations";
 import { SEAWAY_TIME_ZONE } from "@bascule/domain/time/instants";
 import { tzOffset } from "@date-fns/tz";
 
@@ -18,7 +18,7 @@ function getOffsetMs(timeMs: number): number {
 /** The milliseconds from midnight to `clockTime`. */
 export function parseClockTime(clockTime: string): number {
   const [hours, minutes] = clockTime.split(":");
-  return (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;
+  return Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
 }
 
 /** Two instants in the hour that repeats in November, otherwise one. */

@@ -7,7 +7,8 @@ import type { Configuration } from "../configuration";
 import { notifyChange } from "../database/changeChannel";
 import { pingDatabase, type Database } from "../database/database";
 import { pollRegion } from "../seaway/pollRegion";
-import { createTrigger, sleepUnlessAborted, type Trigger } from "../sleep";
+import { sleepUnlessAborted } from "../sleep";
+import { createTrigger, type Trigger } from "../trigger";
 import {
   startVesselTracking,
   type VesselTracking,

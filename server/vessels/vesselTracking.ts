@@ -1,5 +1,4 @@
 import { CATALOG_BRIDGES } from "@bascule/domain/catalog/bridges";
-import type { Vessel } from "@bascule/domain/schemas/vessel";
 import type { BridgeState } from "@bascule/domain/status/bridgeState";
 import type { VesselAssessment } from "@bascule/domain/status/observations";
 import { HOUR_MS, SECOND_MS } from "@bascule/domain/time/durations";
@@ -13,7 +12,7 @@ import type { Logger } from "pino";
 
 import { recordPredictions } from "../accuracy/recordPredictions";
 import type { Database } from "../database/database";
-import { sleepUnlessAborted } from "../sleep";
+import { repeatTask } from "../repeatTask";
 import type { BridgeChange } from "../status/bridgeChange";
 import type { AisAddress } from "./aisConnection";
 import { startAisIngest } from "./aisIngest";
@@ -38,8 +37,8 @@ export type VesselTrackingOptions = {
   addresses: readonly AisAddress[];
   clock: Clock;
   logger: Logger;
-  /** Called after `vessels` are saved; at most once in 5 seconds for each. */
-  onVesselsMoved: (vessels: Vessel[]) => void | Promise<void>;
+  /** Called after changed tracks are saved. */
+  onVesselsMoved: () => void;
 };
 
 export type VesselTracking = Awaited<ReturnType<typeof startVesselTracking>>;
@@ -68,21 +67,12 @@ export async function startVesselTracking(options: VesselTrackingOptions) {
     const tracks = store.listPublishableTracks(clock());
     if (tracks.length === 0) return;
     await saveTracks(database, tracks);
-    await onVesselsMoved(tracks.map((track) => track.vessel));
+    onVesselsMoved();
     store.markPublished(tracks, clock());
   }
 
   async function deleteExpiredRows(): Promise<void> {
     await deleteExpiredVesselRows(database, clock());
-  }
-
-  async function repeatTask(task: () => Promise<void>, intervalMs: number) {
-    while (!abortController.signal.aborted) {
-      await task().catch((err: unknown) =>
-        logger.error({ err, task: task.name }, "Vessel task failed"),
-      );
-      await sleepUnlessAborted(intervalMs, abortController.signal);
-    }
   }
 
   async function recordLift(
@@ -101,9 +91,10 @@ export async function startVesselTracking(options: VesselTrackingOptions) {
     }
   }
 
+  const taskOptions = { logger, signal: abortController.signal };
   const tasks = [
-    repeatTask(publishTracks, SAVE_INTERVAL_MS),
-    repeatTask(deleteExpiredRows, RETENTION_INTERVAL_MS),
+    repeatTask(publishTracks, SAVE_INTERVAL_MS, taskOptions),
+    repeatTask(deleteExpiredRows, RETENTION_INTERVAL_MS, taskOptions),
   ];
 
   return {
