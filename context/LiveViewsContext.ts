@@ -6,6 +6,7 @@ import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { PushGateway } from "@/services/push/pushGateway";
+import { createOperationQueue } from "@/utils/createOperationQueue";
 
 import { loadPersistedStore } from "./persistedStore";
 import { createStoreContext } from "./storeContext";
@@ -33,16 +34,6 @@ type LiveViewsState = {
   reconcileLiveViews: () => Promise<void>;
   setToken: (activityId: string, pushToken: string) => void;
 };
-
-/** Returns a function that runs each operation after the previous has settled. */
-function createOperationQueue() {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  return <Result>(operation: () => Promise<Result>): Promise<Result> => {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  };
-}
 
 function createLiveViewsState(
   gateway: PushGateway,

@@ -1,4 +1,7 @@
-import { displayStatusSchema } from "@bascule/domain/displayStatus/displayStatusSchema";
+import {
+  displayStatusSchema,
+  type DisplayStatus,
+} from "@bascule/domain/displayStatus/displayStatusSchema";
 import { sharedSettingsSchema } from "@bascule/domain/displayStatus/sharedSettings";
 import { z } from "zod";
 
@@ -60,3 +63,18 @@ export function createDisplayStore(files: DisplayFiles) {
 }
 
 export type DisplayStore = ReturnType<typeof createDisplayStore>;
+
+/**
+ * The app and concurrent requests all write the document, in any order. An
+ * older one would bring back an "open" that is no longer true.
+ */
+export async function writeDocumentUnlessOlder(
+  store: DisplayStore,
+  document: DisplayStatus,
+): Promise<void> {
+  const stored = await store.document.read();
+  const isOlder =
+    stored?.locale === document.locale &&
+    document.updatedAtMs < stored.updatedAtMs;
+  if (!isOlder) await store.document.write(document);
+}

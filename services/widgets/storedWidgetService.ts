@@ -1,6 +1,8 @@
 import type { DisplayStatus } from "@bascule/domain/displayStatus/displayStatusSchema";
 
-import type { DisplayStore } from "./displayStore";
+import { createOperationQueue } from "@/utils/createOperationQueue";
+
+import { writeDocumentUnlessOlder, type DisplayStore } from "./displayStore";
 import type { PublishedSettings, WidgetService } from "./widgetService";
 
 /** The operating system's side of the widgets. */
@@ -9,30 +11,13 @@ export type WidgetHost = Pick<WidgetService, "hasWidgets"> & {
   updateWidgets(): Promise<void>;
 };
 
-/** A widget may have fetched a newer document than the app's cached snapshot. */
-function shouldReplaceDocument(
-  stored: DisplayStatus | null,
-  document: DisplayStatus,
-): boolean {
-  return (
-    stored?.locale !== document.locale ||
-    stored.updatedAtMs <= document.updatedAtMs
-  );
-}
-
 export function createStoredWidgetService(
   apiUrl: string,
   store: DisplayStore,
   host: WidgetHost,
 ): WidgetService {
-  let lastWrite: Promise<unknown> = Promise.resolve();
-
-  /** Writes run in call order, so an earlier `publish` cannot undo `clear`. */
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = lastWrite.then(write);
-    lastWrite = result.catch(() => undefined);
-    return result;
-  }
+  // Writes run in call order, so an earlier `publish` cannot undo `clear`.
+  const enqueueWrite = createOperationQueue();
 
   async function writeState(
     settings: PublishedSettings,
@@ -44,9 +29,7 @@ export function createStoredWidgetService(
       stored?.installId === settings.installId ? stored.lastLocation : null;
     const { lastLocation = storedLocation } = settings;
     await store.settings.write({ ...settings, apiUrl, lastLocation });
-    if (shouldReplaceDocument(await store.document.read(), document)) {
-      await store.document.write(document);
-    }
+    await writeDocumentUnlessOlder(store, document);
   }
 
   return {

@@ -4,7 +4,10 @@ import {
   buildDocument,
   buildSharedSettings,
 } from "@/dev/builders/displayBuilders";
-import { buildClosedBridge } from "@/dev/builders/domainBuilders";
+import {
+  buildClosedBridge,
+  getTestInstant,
+} from "@/dev/builders/domainBuilders";
 import { createMemoryFiles } from "@/dev/standIns/standInWidgetService";
 
 import { createDisplayStore, type DisplayStore } from "./displayStore";
@@ -49,6 +52,18 @@ describe("refreshDocument", () => {
     mockClient.get.mockResolvedValue({ data: "<html>Sign in</html>" });
     await refreshDocument(store);
     expect(await store.document.read()).toEqual(STORED_DOCUMENT);
+  });
+
+  test("a late response does not replace a newer closure with open", async () => {
+    const newerDocument = buildDocument([
+      buildClosedBridge({ updatedAt: getTestInstant(0.1) }),
+    ]);
+    mockClient.get.mockImplementation(async () => {
+      await store.document.write(newerDocument);
+      return { data: STORED_DOCUMENT };
+    });
+    await refreshDocument(store);
+    expect(await store.document.read()).toEqual(newerDocument);
   });
 
   test("a response in the previous language is discarded", async () => {

@@ -13,7 +13,7 @@ import {
   getRequestErrorCode,
 } from "@/config/httpClient";
 
-import type { DisplayStore } from "./displayStore";
+import { writeDocumentUnlessOlder, type DisplayStore } from "./displayStore";
 
 // These run in background tasks too, so they take everything from the store.
 // The iOS extension has the same logic in modules/displayCore.
@@ -32,7 +32,7 @@ export async function refreshDocument(store: DisplayStore): Promise<void> {
   // The user can change the language or clear the data during the request.
   const currentSettings = await store.settings.read();
   if (document && document.locale === currentSettings?.locale) {
-    await store.document.write(document);
+    await writeDocumentUnlessOlder(store, document);
   }
 }
 

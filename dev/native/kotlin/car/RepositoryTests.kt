@@ -51,6 +51,12 @@ fun listRepositoryTests(): List<TestCase> =
             refreshData()
             expectEqual(files["display-status.json"], responseText)
         },
+        createStoreTest("a late response does not replace a newer stored document") {
+            refreshData()
+            responseText = readFixture("emptyDisplayStatus.json")
+            refreshData()
+            expectEqual(files["display-status.json"], readFixture("displayStatus.json"))
+        },
         createStoreTest("a failed request means offline") {
             responseText = null
             expectEqual(refreshData().isOffline, true)
