@@ -36,7 +36,7 @@ test("the sheet stays open when the bridge reopens", async () => {
 test("the sheet leads to the next bridge of a vessel that has passed", async () => {
   await renderDetail(buildVesselClosure({ lat: 43.19, lng: -79.2011 }));
   await pressControl(CARD_NAME);
-  await pressControl(/^Queenston St\. Open, for/);
+  await pressControl(/^Queenston St\. Open, .+ so far/);
   expect(
     screen.getByRole("heading", { name: "Queenston St" }),
   ).toBeOnTheScreen();

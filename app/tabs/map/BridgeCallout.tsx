@@ -3,6 +3,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ConnectedBridgeRow } from "@/app/shared/ConnectedBridgeRow";
+import { CauseVesselRow } from "@/app/shared/map/CauseVesselRow";
+import { useCauseVessel } from "@/app/shared/map/useCauseVessel";
 import { RoundButton } from "@/components/RoundButton";
 import { Section } from "@/components/Section";
 import { MAP_SHADOW } from "@/constants/mapColors";
@@ -14,13 +16,20 @@ import { useTheme } from "@/hooks/useTheme";
 type BridgeCalloutProps = {
   /** Several when their pins cannot be separated. */
   bridgeIds: readonly string[];
+  onSelectVessel: (mmsi: string) => void;
   onClose: () => void;
 };
 
-/** The status of the pressed pin. Each row leads to Bridge detail. */
-export function BridgeCallout({ bridgeIds, onClose }: BridgeCalloutProps) {
+/** The status of the pressed pin. A bridge's row leads to Bridge detail. */
+export function BridgeCallout({
+  bridgeIds,
+  onSelectVessel,
+  onClose,
+}: BridgeCalloutProps) {
   const backgroundColor = useTheme().background;
   const { close } = useMessages(COMMON_MESSAGES);
+  // A ship at the bridge is beneath the pin, where it cannot be pressed.
+  const cause = useCauseVessel(bridgeIds);
 
   useAndroidBackButton(useIsFocused(), onClose);
 
@@ -42,6 +51,7 @@ export function BridgeCallout({ bridgeIds, onClose }: BridgeCalloutProps) {
             {bridgeIds.map((bridgeId) => (
               <ConnectedBridgeRow key={bridgeId} bridgeId={bridgeId} />
             ))}
+            {cause && <CauseVesselRow {...cause} onSelect={onSelectVessel} />}
           </Section>
         </ScrollView>
       </View>

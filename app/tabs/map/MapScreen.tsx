@@ -16,6 +16,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { FeedBanner } from "@/app/shared/FeedBanner";
 import { SeawayMap } from "@/app/shared/map/SeawayMap";
 import { useMapSize } from "@/app/shared/map/useMapSize";
+import { useVesselSheet } from "@/app/shared/map/useVesselSheet";
 import { VesselSheet } from "@/app/shared/map/VesselSheet";
 import { CanalSwitcher } from "@/components/CanalSwitcher";
 import { TabScreen } from "@/components/TabScreen";
@@ -46,11 +47,7 @@ export function MapScreen() {
   const { viewport, settledCamera } = cameraControls;
   const location = useMapLocation(cameraControls);
   const [selectedBridgeIds, setSelectedBridgeIds] = useState<string[]>([]);
-  // The sheet keeps its vessel while it slides away.
-  const [vesselSheet, setVesselSheet] = useState({
-    mmsi: "",
-    isVisible: false,
-  });
+  const vesselSheet = useVesselSheet();
 
   const closeCallout = () => setSelectedBridgeIds([]);
 
@@ -103,7 +100,7 @@ export function MapScreen() {
           onCameraSettled={cameraControls.setSettledCamera}
           onBackgroundPress={closeCallout}
           onSelectBridges={selectPin}
-          onSelectVessel={(mmsi) => setVesselSheet({ mmsi, isVisible: true })}
+          onSelectVessel={vesselSheet.openSheet}
         />
         <View style={styles.overlay}>
           <View style={styles.banners}>
@@ -118,6 +115,7 @@ export function MapScreen() {
           {selectedBridgeIds.length > 0 ? (
             <BridgeCallout
               bridgeIds={selectedBridgeIds}
+              onSelectVessel={vesselSheet.openSheet}
               onClose={closeCallout}
             />
           ) : (
@@ -130,8 +128,7 @@ export function MapScreen() {
         </View>
       </View>
       <VesselSheet
-        {...vesselSheet}
-        onClose={() => setVesselSheet({ ...vesselSheet, isVisible: false })}
+        {...vesselSheet.sheetProps}
         onSelectBridge={(bridgeId) =>
           navigation.navigate("BridgeDetail", { bridgeId })
         }

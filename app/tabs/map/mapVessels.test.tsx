@@ -1,6 +1,6 @@
 import type { Vessel } from "@bascule/domain/schemas/vessel";
 import { MINUTE_MS, SECOND_MS } from "@bascule/domain/time/durations";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import * as bridgePinModule from "@/components/BridgePin";
 import * as bridgeRowModule from "@/components/BridgeRow";
@@ -114,6 +114,15 @@ test("a vessel update renders only that marker, and no pin or list row", async (
   expect(new Set(renderedHeadings)).toEqual(new Set([10]));
   expect(renderPin).not.toHaveBeenCalled();
   expect(renderRow).not.toHaveBeenCalled();
+});
+
+test("a closed bridge's callout opens the sheet of the ship beneath its pin", async () => {
+  await renderMap({ snapshot: buildVesselClosure() });
+  await pressControl(/^Carlton St\./);
+  const callout = within(screen.getByTestId("bridge-callout"));
+  fireEvent.press(callout.getByText("Northern Lark"));
+  await advanceTime(SECOND_MS);
+  expect(screen.getByText("Last position")).toBeOnTheScreen();
 });
 
 test("the map says so when the server has no ship positions", async () => {
