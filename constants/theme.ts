@@ -22,7 +22,6 @@ export const RADII = {
 export const BORDER_WIDTH = 1;
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.65;
-export const DISABLED_OPACITY = 0.45;
 
 export const FONT_FAMILIES = {
   regular: "Inter_400Regular",

@@ -65,6 +65,19 @@ export function useBridgeReference(
   );
 }
 
+export function useIsRailOnly(bridgeId: string | undefined): boolean {
+  return useFeed(({ referenceData }) =>
+    referenceData.bridges.some(
+      ({ id, traffic }) => id === bridgeId && traffic === "rail_only",
+    ),
+  );
+}
+
+/** False until the cache or the server has supplied a status. */
+export function useHasBridges(): boolean {
+  return useFeed((state) => Object.keys(state.bridgesById).length > 0);
+}
+
 /** Returns the function that reconnects and requests a new snapshot. */
 export function useRefreshFeed(): () => Promise<void> {
   return useContext(RefreshFeedContext);

@@ -1,19 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { BridgeRow } from "@/components/BridgeRow";
-import { useBridge, useBridgeReference, useNowMs } from "@/context/FeedContext";
+import { useBridge, useIsRailOnly, useNowMs } from "@/context/FeedContext";
 
 /** Subscribes to one bridge, so that an event re-renders this row only. */
 export function ConnectedBridgeRow({ bridgeId }: { bridgeId: string }) {
   const navigation = useNavigation();
   const bridge = useBridge(bridgeId);
-  const reference = useBridgeReference(bridgeId);
+  const isRailOnly = useIsRailOnly(bridgeId);
   const nowMs = useNowMs();
   if (!bridge) return null;
   return (
     <BridgeRow
       bridge={bridge}
-      isRailOnly={reference?.traffic === "rail_only"}
+      isRailOnly={isRailOnly}
       nowMs={nowMs}
       onPress={() => navigation.navigate("BridgeDetail", { bridgeId })}
     />

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { useFeed, useRefreshFeed } from "@/context/FeedContext";
 import { useMessages } from "@/hooks/useMessages";
 
-/** Stands in for bridge data that has not arrived: `skeleton`, or the reason. */
+/** Shown until bridge data arrives: `skeleton`, or the reason. */
 export function FeedPlaceholder({ skeleton }: { skeleton: ReactNode }) {
   const messages = useMessages(BRIDGE_LIST_MESSAGES);
   const { tryAgain } = useMessages(COMMON_MESSAGES);

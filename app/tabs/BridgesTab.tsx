@@ -11,7 +11,7 @@ import { BridgeListSkeleton } from "@/components/BridgeListSkeleton";
 import { ScreenBody } from "@/components/ScreenBody";
 import { TabScreen } from "@/components/TabScreen";
 import { UnderlinedTabs } from "@/components/UnderlinedTabs";
-import { useFeed, useRefreshFeed } from "@/context/FeedContext";
+import { useFeed, useHasBridges, useRefreshFeed } from "@/context/FeedContext";
 import { useLocale, useMessages } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -25,9 +25,7 @@ export function BridgesTab() {
   const messages = useMessages(BRIDGE_LIST_MESSAGES);
   const { tabs } = useMessages(COMMON_MESSAGES);
   const regions = useFeed((state) => state.regions);
-  const hasBridges = useFeed(
-    (state) => Object.keys(state.bridgesById).length > 0,
-  );
+  const hasBridges = useHasBridges();
   const refreshFeed = useRefreshFeed();
   const [regionId, setRegionId] = useState<string | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -7,7 +7,7 @@ import { ScreenBody } from "@/components/ScreenBody";
 import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
 import { TabScreen } from "@/components/TabScreen";
 import { RADII } from "@/constants/theme";
-import { useFeed } from "@/context/FeedContext";
+import { useHasBridges } from "@/context/FeedContext";
 import { useMessages } from "@/hooks/useMessages";
 
 import { MapScreen } from "./map/MapScreen";
@@ -19,9 +19,7 @@ export function MapTab() {
   const { tabs } = useMessages(COMMON_MESSAGES);
   const { loading } = useMessages(BRIDGE_LIST_MESSAGES);
   const { height } = useWindowDimensions();
-  const hasBridges = useFeed(
-    (state) => Object.keys(state.bridgesById).length > 0,
-  );
+  const hasBridges = useHasBridges();
   if (hasBridges) return <MapScreen />;
   return (
     <TabScreen title={tabs.Map}>

@@ -12,7 +12,6 @@ import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
 import {
   BORDER_WIDTH,
-  DISABLED_OPACITY,
   PRESSED_OPACITY,
   RADII,
   SPACING,
@@ -22,7 +21,10 @@ import { useTheme } from "@/hooks/useTheme";
 
 type Variant = "primary" | "outlined" | "selected" | "destructive";
 
-export type ActionButtonProps = Omit<PressableProps, "style" | "children"> & {
+export type ActionButtonProps = Omit<
+  PressableProps,
+  "style" | "children" | "disabled"
+> & {
   label: string;
   icon?: IconName;
   /** "selected" is a toggle that is on. Default: "primary". */
@@ -58,7 +60,6 @@ export function ActionButton({
   icon,
   variant = "primary",
   isLoading = false,
-  disabled,
   style,
   ...pressableProps
 }: ActionButtonProps) {
@@ -69,12 +70,11 @@ export function ActionButton({
       role="button"
       aria-label={label}
       aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      disabled={isLoading}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: fill, borderColor: border },
         pressed && { opacity: PRESSED_OPACITY },
-        disabled && { opacity: DISABLED_OPACITY },
         style,
       ]}
       {...pressableProps}

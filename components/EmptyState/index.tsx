@@ -10,7 +10,7 @@ export type EmptyStateProps = {
   icon: IconName;
   title: string;
   message?: string;
-  action?: { label: string; onPress: () => void; isLoading?: boolean };
+  action?: { label: string; onPress: () => void };
   /** "inline" fits inside a `Section`. Default: "screen". */
   variant?: "screen" | "inline";
 };

@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, View, type PressableProps } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { SPACING } from "@/constants/theme";
-import { useIsLargeText } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 
 export type ListRowProps = Omit<PressableProps, "style" | "children"> & {
@@ -13,8 +12,6 @@ export type ListRowProps = Omit<PressableProps, "style" | "children"> & {
   titleColor?: string;
   /** A string, or nested `AppText` elements. */
   subtitle?: ReactNode;
-  /** Secondary text at the end; below the title when text is large. */
-  value?: string;
   leading?: ReactNode;
   /** A decoration at the end of the row. It replaces the chevron. */
   trailing?: ReactNode;
@@ -28,7 +25,6 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
-  value,
   leading,
   trailing,
   control,
@@ -37,12 +33,6 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const theme = useTheme();
-  const isLargeText = useIsLargeText();
-  const valueText = value !== undefined && (
-    <AppText tone="secondary" isTabular style={!isLargeText && styles.value}>
-      {value}
-    </AppText>
-  );
   const content = (
     <>
       {leading}
@@ -55,9 +45,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {isLargeText && valueText}
       </View>
-      {!isLargeText && valueText}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-forward" size={16} color={theme.textSecondary} />
@@ -100,6 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1, gap: SPACING.xxs },
-  value: { maxWidth: "45%", textAlign: "right" },
   control: { paddingEnd: 14 },
 });

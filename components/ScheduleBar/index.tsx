@@ -1,9 +1,7 @@
 import type { TimeRange } from "@bascule/domain/schemas/install";
-import {
-  MINUTES_PER_DAY,
-  splitRangeAtMidnight,
-} from "@bascule/domain/subscriptions/scheduleEditing";
+import { splitRangeAtMidnight } from "@bascule/domain/subscriptions/scheduleEditing";
 import { formatMinuteOfDay } from "@bascule/domain/subscriptions/scheduleText";
+import { MINUTES_PER_DAY } from "@bascule/domain/time/durations";
 import { StyleSheet, View, type DimensionValue } from "react-native";
 
 import { AppText } from "@/components/AppText";

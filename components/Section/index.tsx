@@ -2,6 +2,7 @@ import { Children, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { SectionTitle } from "@/components/SectionTitle";
 import { BORDER_WIDTH, RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -18,16 +19,7 @@ export function Section({ title, footer, children }: SectionProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.section}>
-      {title !== undefined && (
-        <AppText
-          role="heading"
-          variant="secondary"
-          weight="semibold"
-          tone="secondary"
-        >
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <SectionTitle>{title}</SectionTitle>}
       <View style={[styles.card, { borderColor }]}>
         {rows.map((row, index) => (
           <View

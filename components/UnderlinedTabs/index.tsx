@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
 import {
@@ -26,12 +27,16 @@ export function UnderlinedTabs<Value>({
   onSelect,
 }: UnderlinedTabsProps<Value>) {
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const tabOffsetsRef = useRef(new Map<Value, number>());
 
   function handlePress(value: Value) {
     const tabOffset = tabOffsetsRef.current.get(value) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(0, tabOffset - SCROLL_LEAD) });
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, tabOffset - SCROLL_LEAD),
+      animated: !isMotionReduced,
+    });
     onSelect(value);
   }
 

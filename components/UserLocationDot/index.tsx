@@ -6,7 +6,7 @@ import { useAppearance, useTheme } from "@/hooks/useTheme";
 
 export type UserLocationDotProps = { label: string };
 
-export const LOCATION_DOT_DIAMETER = 32;
+const LOCATION_DOT_DIAMETER = 32;
 
 export function UserLocationDot({ label }: UserLocationDotProps) {
   const theme = useTheme();

@@ -9,11 +9,11 @@ import { STATUS_MESSAGES } from "@bascule/domain/messages/statusMessages";
 import { WIDGET_PICKER_MESSAGES } from "@bascule/domain/messages/widgetPickerMessages";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { IconBadge } from "@/components/IconBadge";
 import { OptionList } from "@/components/OptionList";
 import { PushedScreen } from "@/components/PushedScreen";
+import { SectionTitle } from "@/components/SectionTitle";
 import { SPACING } from "@/constants/theme";
 import { useLocale, useMessages } from "@/hooks/useMessages";
 
@@ -65,14 +65,7 @@ export function WidgetPicker({
       <OptionList options={automaticOptions} {...listProps} />
       {REGIONS.map(({ id, names }) => (
         <View key={id} style={styles.region}>
-          <AppText
-            role="heading"
-            variant="secondary"
-            weight="semibold"
-            tone="secondary"
-          >
-            {names[locale]}
-          </AppText>
+          <SectionTitle>{names[locale]}</SectionTitle>
           <OptionList options={listBridgeOptions(id)} {...listProps} />
         </View>
       ))}

@@ -5,7 +5,7 @@ import type {
 } from "@bascule/domain/schemas/install";
 import { z } from "zod";
 
-/** What the device wants the server to hold. */
+/** The state that the server must hold for this install. */
 export type DesiredInstall = {
   installId: string;
   locale: Locale;

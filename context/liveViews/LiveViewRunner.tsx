@@ -23,7 +23,7 @@ const MIN_STALE_TIME_CHANGE_MS = MINUTE_MS;
 /** Each of these system calls is repeated on a later tick of the clock. */
 function ignoreFailure(): void {}
 
-function isWorthShowing(shown: ActivityContent | null, next: ActivityContent) {
+function needsUpdate(shown: ActivityContent | null, next: ActivityContent) {
   return (
     shown === null ||
     compareActivityContent(shown, next) !== "none" ||
@@ -49,7 +49,7 @@ function useLocalUpdates({ activityId, bridgeId, pushToken }: LiveView): void {
     const isNewLocale = content.locale !== shownLocaleRef.current;
     const isCurrent = hasLatestData && nowMs <= content.staleAtMs;
     if (!isCurrent && !isNewLocale) return;
-    if (!isWorthShowing(shownContentRef.current, content)) return;
+    if (!needsUpdate(shownContentRef.current, content)) return;
     shownContentRef.current = content;
     shownLocaleRef.current = content.locale;
     pushGateway.updateActivity(activityId, content).catch(() => {

@@ -1,7 +1,7 @@
 import {
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
-} from "@bascule/domain/subscriptions/scheduleEditing";
+} from "@bascule/domain/time/durations";
 import { formatMinuteOfDay } from "@bascule/domain/subscriptions/scheduleText";
 import { StyleSheet, View } from "react-native";
 

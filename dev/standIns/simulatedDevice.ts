@@ -53,7 +53,7 @@ export type DeviceState = {
 
 export type SimulatedDevice = StoreApi<DeviceState>;
 
-export const DEFAULT_DEVICE_STATE: DeviceState = {
+const DEFAULT_DEVICE_STATE: DeviceState = {
   platform: "ios",
   isOnline: true,
   languageCodes: ["en"],

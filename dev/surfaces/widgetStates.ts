@@ -23,7 +23,7 @@ const NO_PREDICTION = {
 };
 
 /** Each bridge is in another state at `TEST_NOW_MS`. The longest names have the longest text. */
-export const STATE_BRIDGES: Bridge[] = [
+const STATE_BRIDGES: Bridge[] = [
   buildBridge({ id: "lakeshore-rd", nextLiftAt: getTestInstant(42) }),
   buildClosedBridge({ id: "carlton-st", ...NO_PREDICTION }),
   buildClosedBridge({ id: "queenston-st", updatedAt: getTestInstant(-6) }),

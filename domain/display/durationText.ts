@@ -1,8 +1,11 @@
 import { STATUS_MESSAGES } from "../messages/statusMessages";
 import type { Locale } from "../schemas/common";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/durations";
-
-const MINUTES_PER_HOUR = 60;
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  MINUTES_PER_HOUR,
+} from "../time/durations";
 
 /** The minutes from `nowMs` to `targetMs`, rounded, and at least 1. */
 export function getMinutesUntil(targetMs: number, nowMs: number): number {

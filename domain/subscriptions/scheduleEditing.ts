@@ -1,7 +1,5 @@
 import type { AlertSchedule, TimeRange } from "../schemas/install";
-
-export const MINUTES_PER_HOUR = 60;
-export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../time/durations";
 
 /** Monday first, so that the working week and the weekend are contiguous. */
 export const WEEKDAY_ORDER = [1, 2, 3, 4, 5, 6, 0];

@@ -10,7 +10,7 @@ export type PressTarget = Pick<
   "coordinates" | "offset" | "onPress"
 >;
 
-/** The target whose centre is nearest to `press`, within a thumb's reach. */
+/** The target whose centre is nearest to `press`, within half a touch target. */
 export function findPressTarget(
   targets: Iterable<PressTarget>,
   press: Coordinates,

@@ -1,7 +1,7 @@
 import { ALERT_OPTION_MESSAGES } from "@bascule/domain/messages/alertOptionMessages";
 import { COMMON_MESSAGES } from "@bascule/domain/messages/commonMessages";
-import { MINUTES_PER_HOUR } from "@bascule/domain/subscriptions/scheduleEditing";
 import { createScheduleDate } from "@bascule/domain/subscriptions/scheduleText";
+import { MINUTES_PER_HOUR } from "@bascule/domain/time/durations";
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
 import { Platform } from "react-native";
 

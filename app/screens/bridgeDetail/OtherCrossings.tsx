@@ -12,7 +12,7 @@ import { ListRow } from "@/components/ListRow";
 import { NavigationSheet } from "@/components/NavigationSheet";
 import { Section } from "@/components/Section";
 import type { FeedState } from "@/context/feed/feedStore";
-import { useBridgeReference, useFeed, useNowMs } from "@/context/FeedContext";
+import { useFeed, useIsRailOnly, useNowMs } from "@/context/FeedContext";
 import { usePreferences } from "@/context/PreferencesContext";
 import { useMessages } from "@/hooks/useMessages";
 
@@ -35,7 +35,7 @@ function selectNextBridgeId(
 
 function NoCrossingRow({ bridgeId }: { bridgeId: string }) {
   const messages = useMessages(CROSSING_MESSAGES);
-  return useBridgeReference(bridgeId)?.traffic === "rail_only" ? (
+  return useIsRailOnly(bridgeId) ? (
     <ListRow
       leading={<IconBadge icon="train-outline" size={28} />}
       title={messages.railOnly}

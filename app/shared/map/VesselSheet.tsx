@@ -12,7 +12,7 @@ import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
 import { Sheet } from "@/components/Sheet";
 import { VesselFacts } from "@/components/VesselFacts";
-import { useFeed, useNowMs } from "@/context/FeedContext";
+import { useFeed, useIsRailOnly, useNowMs } from "@/context/FeedContext";
 import { usePreferences } from "@/context/PreferencesContext";
 import { useLocale, useMessages, useTimeFormat } from "@/hooks/useMessages";
 import { joinPhrases } from "@/utils/joinPhrases";
@@ -37,11 +37,7 @@ function ApproachedBridge({ vessel, onSelectBridge }: ApproachedBridgeProps) {
   const bridge = useFeed(
     (state) => approach && state.bridgesById[approach.bridgeId],
   );
-  const isRailOnly = useFeed(({ referenceData }) =>
-    referenceData.bridges.some(
-      ({ id, traffic }) => id === bridge?.id && traffic === "rail_only",
-    ),
-  );
+  const isRailOnly = useIsRailOnly(approach?.bridgeId);
 
   if (!approach || !bridge) {
     const isCourseKnown = vessel.headingDeg !== null && vessel.speedKn !== null;

@@ -12,6 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { AppText } from "@/components/AppText";
 import { ScheduleBar } from "@/components/ScheduleBar";
+import { SectionTitle } from "@/components/SectionTitle";
 import { TimeRangeRow } from "@/components/TimeRangeRow";
 import { WeekdayPicker } from "@/components/WeekdayPicker";
 import { SPACING } from "@/constants/theme";
@@ -24,19 +25,6 @@ type ScheduleEditorProps = {
 };
 
 type ActiveTime = { rangeIndex: number; field: keyof TimeRange };
-
-function GroupTitle({ children }: { children: string }) {
-  return (
-    <AppText
-      role="heading"
-      variant="secondary"
-      weight="semibold"
-      tone="secondary"
-    >
-      {children}
-    </AppText>
-  );
-}
 
 export function ScheduleEditor({ schedule, onChange }: ScheduleEditorProps) {
   const { TimePicker } = useServices();
@@ -87,14 +75,14 @@ export function ScheduleEditor({ schedule, onChange }: ScheduleEditorProps) {
   return (
     <View style={styles.editor}>
       <View style={styles.group}>
-        <GroupTitle>{messages.days}</GroupTitle>
+        <SectionTitle>{messages.days}</SectionTitle>
         <WeekdayPicker
           selectedWeekdays={schedule.weekdays}
           onToggle={(weekday) => onChange(toggleWeekday(schedule, weekday))}
         />
       </View>
       <View style={styles.group}>
-        <GroupTitle>{messages.hours}</GroupTitle>
+        <SectionTitle>{messages.hours}</SectionTitle>
         <ScheduleBar timeRanges={schedule.timeRanges} />
         {schedule.timeRanges.map(renderRange)}
         {hasOneRange && (

@@ -1,11 +1,11 @@
 import { MAP_MESSAGES } from "@bascule/domain/messages/mapMessages";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { RoundButton } from "@/components/RoundButton";
 import { VesselIcon } from "@/components/VesselIcon";
 import { MAP_SHADOW } from "@/constants/mapColors";
-import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useFeed } from "@/context/FeedContext";
 import { useMessages } from "@/hooks/useMessages";
 import { useTheme } from "@/hooks/useTheme";
@@ -62,25 +62,14 @@ export function MapControls({
           style={styles.raised}
           onPress={onShowSystem}
         />
-        {isLocating ? (
-          <ActivityIndicator
-            aria-label={messages.centerOnMe}
-            color={theme.accent}
-            style={[
-              styles.spinner,
-              styles.raised,
-              { backgroundColor: theme.background },
-            ]}
-          />
-        ) : (
-          <RoundButton
-            icon="locate"
-            label={messages.centerOnMe}
-            color={theme.accent}
-            style={styles.raised}
-            onPress={onCenterOnDriver}
-          />
-        )}
+        <RoundButton
+          icon="locate"
+          label={messages.centerOnMe}
+          color={theme.accent}
+          isLoading={isLocating}
+          style={styles.raised}
+          onPress={onCenterOnDriver}
+        />
       </View>
     </View>
   );
@@ -95,11 +84,6 @@ const styles = StyleSheet.create({
   },
   buttons: { marginStart: "auto", gap: SPACING.sm },
   raised: { boxShadow: MAP_SHADOW },
-  spinner: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    borderRadius: RADII.pill,
-  },
   note: {
     flexShrink: 1,
     flexDirection: "row",
