@@ -117,6 +117,16 @@ test("the driver's location does not move the map away from a linked bridge", as
   expect(getMapCamera().center.lng).toBeCloseTo(-74.11479);
 });
 
+test("a linked bridge that arrives after another bridge gets its callout", async () => {
+  const app = await renderMap({
+    url: "bascule://map?bridgeId=larocque",
+    feedFault: "silent",
+  });
+  await app.updateBridge(buildClosedBridge({ id: "carlton-st" }));
+  await app.updateBridge(buildClosedBridge({ id: "larocque" }));
+  expect(getCallout().getByText("Larocque")).toBeOnTheScreen();
+});
+
 test("a link to an unknown bridge opens no callout", async () => {
   await renderMap({ url: "bascule://map?bridgeId=constructor" });
   expect(screen.queryByTestId("bridge-callout")).toBeNull();

@@ -4,7 +4,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
 import type { TabParamList } from "@/app/navigation/routes";
-import { useFeedStore } from "@/context/FeedContext";
+import { useFeed } from "@/context/FeedContext";
 
 type MapTabProps = BottomTabScreenProps<TabParamList, "Map">;
 
@@ -12,13 +12,14 @@ type MapTabProps = BottomTabScreenProps<TabParamList, "Map">;
 export function useLinkedBridge(showBridge: (bridge: Bridge) => void): void {
   const navigation = useNavigation<MapTabProps["navigation"]>();
   const bridgeId = useRoute<MapTabProps["route"]>().params?.bridgeId;
-  const feedStore = useFeedStore();
+  // Bridges arrive one by one, so the linked one can come after the map opens.
+  const bridge = useFeed((state) =>
+    Object.values(state.bridgesById).find(({ id }) => id === bridgeId),
+  );
   const handleBridge = useEffectEvent(showBridge);
   useEffect(() => {
-    if (bridgeId === undefined) return;
-    const bridges = Object.values(feedStore.getState().bridgesById);
-    const bridge = bridges.find(({ id }) => id === bridgeId);
-    if (bridge) handleBridge(bridge);
+    if (bridge === undefined) return;
+    handleBridge(bridge);
     navigation.setParams({ bridgeId: undefined });
-  }, [bridgeId, feedStore, navigation]);
+  }, [bridge, navigation]);
 }
