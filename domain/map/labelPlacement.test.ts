@@ -41,6 +41,18 @@ test("a label avoids a pin", () => {
   expect(listSides([buildRequest()], [60])).toEqual(["left"]);
 });
 
+test("a label avoids the buttons", () => {
+  const controlsSize = { width: 100, height: 320 };
+  const [label] = positionLabels(
+    [buildRequest()],
+    [],
+    CAMERA,
+    MAP_SIZE,
+    controlsSize,
+  );
+  expect(label?.side).toBe("left");
+});
+
 test("a label avoids an earlier label", () => {
   expect(listSides([buildRequest(), buildRequest()])).toEqual([
     "right",

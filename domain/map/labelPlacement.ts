@@ -52,19 +52,27 @@ function isInside(box: Box, { width, height }: MapSize): boolean {
 
 /**
  * Positions `requests` in order of priority, and omits each label that would
- * cover a pin or an earlier label. A side that is fully on screen is preferred.
+ * cover a pin, a button or an earlier label. A side that is fully on screen is
+ * preferred.
  */
 export function positionLabels<Request extends LabelRequest>(
   requests: readonly Request[],
   pins: readonly { anchor: Coordinates; size: MapSize }[],
   { center, zoom }: MapCamera,
   mapSize: MapSize,
+  /** The bottom right corner that buttons cover. */
+  controlsSize: MapSize = { width: 0, height: 0 },
 ): (Request & LabelPlacement)[] {
   const mapBox = { x: 0, y: 0, ...mapSize };
   const occupiedBoxes: Box[] = pins.map(({ anchor, size }) => ({
     ...getScreenOffset(center, anchor, zoom),
     ...size,
   }));
+  occupiedBoxes.push({
+    x: (mapSize.width - controlsSize.width) / 2,
+    y: (mapSize.height - controlsSize.height) / 2,
+    ...controlsSize,
+  });
   return requests.flatMap((request) => {
     const { x, y } = getScreenOffset(center, request.anchor, zoom);
     const candidates = request.sides

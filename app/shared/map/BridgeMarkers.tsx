@@ -32,6 +32,9 @@ type BridgeMarkersProps = {
 
 const PIN_SIZE = { width: PIN_DIAMETER, height: PIN_DIAMETER };
 
+/** The corner of the Map tab that its two buttons cover, with their margins. */
+const CONTROLS_SIZE = { width: 56, height: 128 };
+
 /** The status pins, and every label that fits between them. */
 export function BridgeMarkers({
   camera,
@@ -64,6 +67,7 @@ export function BridgeMarkers({
     obstacles.map((anchor) => ({ anchor, size: PIN_SIZE })),
     camera,
     size,
+    hasCallout ? CONTROLS_SIZE : undefined,
   );
 
   return (

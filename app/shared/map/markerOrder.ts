@@ -1,9 +1,9 @@
-/** A status is never hidden: pins are above everything else. */
+/** A status is never hidden: pins and their labels are above the rest. */
 export const MARKER_Z_INDEXES = {
   toponym: 1,
-  label: 2,
-  userLocation: 3,
-  vessel: 4,
-  causeVessel: 5,
+  userLocation: 2,
+  vessel: 3,
+  causeVessel: 4,
+  label: 5,
   pin: 6,
 } as const;
