@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    marginTop: SPACING.sm,
+    marginVertical: SPACING.sm,
     paddingHorizontal: SCREEN_PADDING,
   },
   titleLine: {

@@ -104,7 +104,7 @@ const fr: GuideMessages = {
       },
       widgets: {
         title: "Widgets",
-        summary: "Voir un pont sans ouvrir l’app",
+        summary: "Voir un pont sans ouvrir l’appli",
         steps: [
           "Maintenez le doigt sur l’écran d’accueil, touchez Modifier, puis Ajouter un widget.",
           "Cherchez Bascule. Le petit format montre un pont; le moyen, trois ponts suivis.",
@@ -120,7 +120,7 @@ const fr: GuideMessages = {
           "Touchez Suivre en direct sur un pont fermé. Avec iOS 26, le compte à rebours s’affiche dans l’auto.",
           "Avec iOS 26, vous pouvez aussi ajouter le widget Bascule dans Réglages › Général › CarPlay.",
         ],
-        tip: "Si Bascule figure parmi les apps de l’auto, ouvrez-la pour voir les ponts par distance et rejoindre un autre passage.",
+        tip: "Si Bascule figure parmi les applis de l’auto, ouvrez-la pour voir les ponts par distance et rejoindre un autre passage.",
       },
     },
     android: {
@@ -136,7 +136,7 @@ const fr: GuideMessages = {
       },
       widgets: {
         title: "Widgets",
-        summary: "Voir un pont sans ouvrir l’app",
+        summary: "Voir un pont sans ouvrir l’appli",
         steps: [
           "Maintenez le doigt sur l’écran d’accueil, puis touchez Widgets.",
           "Trouvez Bascule et faites glisser son widget à sa place.",

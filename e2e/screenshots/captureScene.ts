@@ -47,6 +47,9 @@ export async function captureScene(
     await phone.launchApp(scene.path);
     await scene.prepare?.({ ...phone, locale, server });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page
+      .locator('[data-testid="browser-map"][aria-busy="true"]:visible')
+      .waitFor({ state: "hidden" });
     return await page.screenshot();
   } finally {
     for (const error of await page.pageErrors()) {

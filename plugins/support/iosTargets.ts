@@ -15,7 +15,7 @@ import {
 import { applyAnchoredEdit, type AnchoredEdit } from "./anchoredEdit";
 
 /** The widget extension that expo-widgets generates. */
-export const EXTENSION_TARGET_NAME = "ExpoWidgetsTarget";
+const EXTENSION_TARGET_NAME = "ExpoWidgetsTarget";
 
 const STRING_CATALOG_NAME = "Localizable.xcstrings";
 const WIDGET_BUNDLE_ANCHOR = "WidgetLiveActivity()";
@@ -165,7 +165,7 @@ export const withCatalogStrings: ConfigPlugin<{
   });
 
 /** Edits the generated file `fileName` in the directory of `target`. */
-export const withIosFileEdit: ConfigPlugin<
+const withIosFileEdit: ConfigPlugin<
   { target: IosTarget; fileName: string } & AnchoredEdit
 > = (config, { target, fileName, ...edit }) =>
   withTarget(config, target, ({ directory }) => {

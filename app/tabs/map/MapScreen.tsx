@@ -138,7 +138,7 @@ export function MapScreen() {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, marginTop: SPACING.sm, borderTopWidth: BORDER_WIDTH },
+  map: { flex: 1, borderTopWidth: BORDER_WIDTH },
   overlay: {
     position: "absolute",
     inset: 0,
