@@ -67,6 +67,13 @@ describe("a Nearest request", () => {
     expect(getScreenTitle()).toBe("Bridges");
   });
 
+  test("does not use a position from before the permission was withdrawn", async () => {
+    const app = await renderApp({ device: LOCATED_DEVICE });
+    await app.updateDevice({ locationPermission: "denied" });
+    await app.openUrl(NEAREST_DEEP_LINK);
+    expect(getScreenTitle()).toBe("Bridges");
+  });
+
   test("works offline with no cache", async () => {
     await renderApp({
       device: { ...LOCATED_DEVICE, isOnline: false },

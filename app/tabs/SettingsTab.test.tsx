@@ -4,13 +4,14 @@ import { buildAlert, buildClosedBridge } from "@/dev/builders/domainBuilders";
 import { emitAlert } from "@/dev/standIns/deliverPush";
 import { createMemoryStorage } from "@/dev/standIns/memoryStorage";
 import {
+  changeInBackground,
   getServerInstall,
   openPath,
   pressFollowLive,
   pressNotify,
   type RenderedApp,
 } from "@/dev/testing/alertActions";
-import { pressControl, renderApp } from "@/dev/testing/renderApp";
+import { advanceTime, pressControl, renderApp } from "@/dev/testing/renderApp";
 
 const SETTINGS_URL = "bascule://settings";
 
@@ -160,6 +161,22 @@ describe("Clear my data", () => {
     expect(Object.keys(getServerInstall(app).subscriptions)).toEqual([
       "main-st",
     ]);
+  });
+
+  test("ignores a history response that arrives after it", async () => {
+    const app = await renderWithData();
+    const { alerts } = await readStoredState(app, "alertLog");
+    let respond = () => {};
+    jest
+      .spyOn(app.services.pushGateway, "fetchAlerts")
+      .mockReturnValueOnce(
+        new Promise((resolve) => (respond = () => resolve(alerts))),
+      );
+    await changeInBackground(app, {});
+    await clearData();
+    respond();
+    await advanceTime(0);
+    expect(await readStoredState(app, "alertLog")).toEqual({ alerts: [] });
   });
 
   test("reports a system call that failed, and still deletes the install", async () => {

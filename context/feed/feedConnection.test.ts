@@ -108,6 +108,27 @@ test("shows a bridge with an invalid state as unknown", async () => {
   expect(getCarlton()?.status).toBe("unknown");
 });
 
+test("does not refresh a bridge whose last state was invalid", async () => {
+  const { connect, getCarlton, getListener } = await createFixture();
+  await connect();
+  getListener().onInvalidBridge("carlton-st");
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  expect(getCarlton()?.updatedAt).toBe(getTestInstant(0));
+});
+
+test("does not set the clock from a response to a closed connection", async () => {
+  const { feed, store, connector, connect } = await createFixture();
+  let respond = (_response: SnapshotResponse) => {};
+  feed.fault = "silent";
+  feed.fetchSnapshot = () => new Promise((resolve) => (respond = resolve));
+  await connect();
+  connector.closeConnection();
+  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  respond({ snapshot: buildSnapshot(), serverTimeMs: TEST_NOW_MS });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(store.getState().getNowMs()).toBe(Date.now());
+});
+
 test("does not refresh a bridge that a new connection has not sent", async () => {
   const { feed, connect, getCarlton, getListener } = await createFixture();
   await connect();

@@ -178,6 +178,20 @@ describe("after a relaunch", () => {
     ).toBeOnTheScreen();
   });
 
+  test("a cache from before the closure does not end the activity", async () => {
+    const app = await renderApp({
+      snapshot: {
+        bridges: [buildBridge({ statusChangedAt: getTestInstant(-30) })],
+      },
+    });
+    await app.updateBridge(buildClosedBridge());
+    await pressFollowLive(app);
+    await app.updateDevice({ isOnline: false });
+    await app.restart();
+    await advanceTime(CLOCK_TICK_MS);
+    expect(listActivities(app)).toHaveLength(1);
+  });
+
   test("an activity that the app has no record of is ended", async () => {
     const app = await followClosure();
     await app.storage.removeItem("bascule.liveViews");

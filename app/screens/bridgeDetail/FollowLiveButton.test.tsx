@@ -1,6 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildBridge, buildClosedBridge } from "@/dev/builders/domainBuilders";
+import {
+  buildBridge,
+  buildClosedBridge,
+  getTestInstant,
+} from "@/dev/builders/domainBuilders";
 import type { DeviceState } from "@/dev/standIns/simulatedDevice";
 import {
   changeInBackground,
@@ -42,6 +46,16 @@ test.each([
   });
   const button = screen.queryByRole("button", { name: "Follow live" });
   expect(button !== null).toBe(isOffered);
+});
+
+test("a stale closure does not offer Follow live", async () => {
+  await renderApp({
+    snapshot: {
+      bridges: [buildClosedBridge({ updatedAt: getTestInstant(-6) })],
+    },
+    url: "bascule://bridge/carlton-st",
+  });
+  expect(screen.queryByRole("button", { name: "Follow live" })).toBeNull();
 });
 
 test("Follow live starts an activity and registers its token", async () => {
