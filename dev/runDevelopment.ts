@@ -16,13 +16,11 @@ import { startScenarioPlayer } from "./scenarios/scenarioPlayer";
 
 const CONNECT_TIMEOUT_MS = 5000;
 
-/** `DEV_HOST` is this machine's network address, when a phone must reach it. */
-const {
-  DEV_HOST = "127.0.0.1",
-  DEV_SERVER_PORT = "3000",
-  DEV_CONTROL_PORT = "3001",
-  DEV_APP_PORT = "8081",
-} = process.env;
+/** This machine's network address, when a phone must reach it. */
+const DEV_HOST = process.env.DEV_HOST ?? "127.0.0.1";
+const DEV_SERVER_PORT = process.env.DEV_SERVER_PORT ?? "3000";
+const DEV_CONTROL_PORT = process.env.DEV_CONTROL_PORT ?? "3001";
+const DEV_APP_PORT = process.env.DEV_APP_PORT ?? "8081";
 const SERVER_URL = `http://${DEV_HOST}:${DEV_SERVER_PORT}`;
 const CONTROL_URL = `http://${DEV_HOST}:${DEV_CONTROL_PORT}`;
 const APP_URL = `http://localhost:${DEV_APP_PORT}`;
