@@ -15,7 +15,7 @@ import {
 import { applyAnchoredEdit, type AnchoredEdit } from "./anchoredEdit";
 
 /** The widget extension that expo-widgets generates. */
-const EXTENSION_TARGET_NAME = "ExpoWidgetsTarget";
+export const EXTENSION_TARGET_NAME = "ExpoWidgetsTarget";
 
 const STRING_CATALOG_NAME = "Localizable.xcstrings";
 const WIDGET_BUNDLE_ANCHOR = "WidgetLiveActivity()";
