@@ -27,7 +27,11 @@ let stopPolling: () => Promise<void>;
 afterEach(() => stopPolling());
 
 /** Polls a loopback server that answers with `listener`. */
-async function startPolling(listener: RequestListener, timeoutMs = 30_000) {
+async function startPolling(
+  listener: RequestListener,
+  timeoutMs = 30_000,
+  clock = () => TEST_NOW_MS,
+) {
   const requests: IncomingMessage[] = [];
   const pages: RegionPage[] = [];
   const warnings: { err?: { message: string }; delayMs?: number }[] = [];
@@ -43,7 +47,7 @@ async function startPolling(listener: RequestListener, timeoutMs = 30_000) {
       idlePollIntervalMs: 10,
       activePollIntervalMs: 10,
     },
-    clock: () => TEST_NOW_MS,
+    clock,
     logger: createRedactingLogger(
       pino(
         { level: "warn" },
@@ -134,4 +138,23 @@ test("a problem that stays on the page is logged once", async () => {
   );
   await waitUntil(() => pages.length >= 3);
   expect(warnings).toHaveLength(1);
+});
+
+test("a response from before a suspension of the host is not taken as current", async () => {
+  const openPage = renderTablePage([
+    { name: "Sainte-Catherine/RécréoParc Bridge", statusText: "Available" },
+  ]);
+  let nowMs = TEST_NOW_MS;
+  const { pages } = await startPolling(
+    (_, response) => {
+      response.end(nowMs === TEST_NOW_MS ? openPage : PAGE);
+      nowMs = TEST_NOW_MS + 30_001;
+    },
+    30_000,
+    () => nowMs,
+  );
+  const page = await waitUntil(() => pages[0]);
+  expect(page.readingsByBridgeId.get("sainte-catherine")?.status).toBe(
+    "closed",
+  );
 });

@@ -42,8 +42,11 @@ export async function pollRegion(
   /** Resolves with the delay until the next poll. */
   async function pollOnce(): Promise<number> {
     const startedAtMs = performance.now();
+    const requestedAtMs = clock();
     const html = await fetchRegionPage(seaway, region, signal);
     const readAtMs = clock();
+    // The timeout does not count a suspension of the host, so the page can be old.
+    if (readAtMs - requestedAtMs > seaway.timeoutMs) return 0;
     const page = parseRegionPage(html, region.id, readAtMs);
     logNewProblems(page);
     const bridges = await onPageRead(page, readAtMs);
