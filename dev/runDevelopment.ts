@@ -23,7 +23,7 @@ const DEV_CONTROL_PORT = process.env.DEV_CONTROL_PORT ?? "3001";
 const DEV_APP_PORT = process.env.DEV_APP_PORT ?? "8081";
 const SERVER_URL = `http://${DEV_HOST}:${DEV_SERVER_PORT}`;
 const CONTROL_URL = `http://${DEV_HOST}:${DEV_CONTROL_PORT}`;
-const APP_URL = `http://localhost:${DEV_APP_PORT}`;
+const APP_URL = `http://${DEV_HOST}:${DEV_APP_PORT}`;
 
 async function checkDatabaseServer(): Promise<void> {
   const client = new Client({
@@ -64,7 +64,11 @@ async function main(): Promise<void> {
 
   const controlApp = await createControlApp(SERVER_URL, deviceHub);
   try {
-    registerControlRoutes(controlApp, { player, deviceHub, appUrl: APP_URL });
+    registerControlRoutes(controlApp, {
+      player,
+      deviceHub,
+      appPort: DEV_APP_PORT,
+    });
     registerSurfaceRoutes(controlApp, SERVER_URL, deviceHub);
     await controlApp.listen({ host: DEV_HOST, port: Number(DEV_CONTROL_PORT) });
     console.log(

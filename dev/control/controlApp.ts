@@ -28,7 +28,6 @@ export async function createControlApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({ forceCloseConnections: true });
   await app.register(fastifyCors, {
-    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
     methods: ["GET", "PUT", "DELETE"],
     exposedHeaders: ["date", "etag"],
   });

@@ -18,7 +18,7 @@ export type ControlState = {
 const PAGE_STYLE = `
   body { margin: 0; font: 14px/1.4 Inter, system-ui, sans-serif; color: #11181C; background: #F5F7F7;
     display: grid; grid-template-columns: 390px 1fr; gap: 24px; padding: 24px; align-items: start }
-  iframe { position: sticky; top: 24px; width: 390px; height: min(844px, 100vh - 48px); border: 1px solid #C9D2D2; border-radius: 32px }
+  iframe { position: sticky; top: 24px; width: 390px; height: min(844px, 100vh - 48px); border: 1px solid #C9D2D2; border-radius: 12px }
   h1 { margin: 0; font-size: 22px } h2 { margin: 20px 0 8px; font-size: 13px; color: #566163 }
   section { background: #FFF; border: 1px solid #E3E8E8; border-radius: 16px; padding: 8px 16px }
   .row { display: flex; flex-wrap: wrap; gap: 6px; align-items: center; padding: 4px 0 }

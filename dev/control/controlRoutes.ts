@@ -16,12 +16,12 @@ type ActionRoute = { Params: { id: string; label: string } };
 export type ControlParts = {
   player: ScenarioPlayer;
   deviceHub: DeviceHub;
-  appUrl: string;
+  appPort: string;
 };
 
 export function registerControlRoutes(
   app: FastifyInstance,
-  { player, deviceHub, appUrl }: ControlParts,
+  { player, deviceHub, appPort }: ControlParts,
 ): void {
   let faultLabel = "Healthy";
 
@@ -29,8 +29,11 @@ export function registerControlRoutes(
     deviceHub.sendCommand({ type: "update", changes });
   }
 
-  app.get("/", (_request, reply) =>
-    reply.type("text/html").send(renderControlPage(appUrl)),
+  // A frame from another host name would be denied its storage.
+  app.get("/", ({ hostname }, reply) =>
+    reply
+      .type("text/html")
+      .send(renderControlPage(`http://${hostname}:${appPort}`)),
   );
 
   app.get("/panel", async () => {
