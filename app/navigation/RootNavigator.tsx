@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
@@ -12,6 +13,7 @@ import { BridgeDetailScreen } from "@/app/screens/BridgeDetailScreen";
 import { GuideScreen } from "@/app/screens/GuideScreen";
 import { NearestScreen } from "@/app/screens/NearestScreen";
 import { SheetProvider } from "@/components/Sheet/SheetProvider";
+import { ToastOutlet } from "@/components/ToastOutlet";
 import { useServices } from "@/context/ServicesContext";
 import { useAppearance, useTheme } from "@/hooks/useTheme";
 
@@ -39,18 +41,27 @@ export function RootNavigator({ ignoresLaunchLink }: RootNavigatorProps) {
   const theme = useNavigationTheme();
   const { hideSplashScreen } = useServices();
   const [isReady, setIsReady] = useState(false);
+  const [isScreenPushed, setIsScreenPushed] = useState(false);
+  const navigationRef = useNavigationContainerRef();
+
+  function handleStateChange() {
+    setIsScreenPushed((navigationRef.getRootState()?.index ?? 0) > 0);
+  }
 
   function handleReady() {
+    handleStateChange();
     setIsReady(true);
     hideSplashScreen();
   }
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       linking={LINKING}
       initialState={ignoresLaunchLink ? TABS_ONLY_STATE : undefined}
       onReady={handleReady}
+      onStateChange={handleStateChange}
     >
       <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -66,6 +77,7 @@ export function RootNavigator({ ignoresLaunchLink }: RootNavigatorProps) {
         </Stack.Navigator>
         {isReady && <ExternalRequests />}
       </SheetProvider>
+      <ToastOutlet hasHeaderButtons={isScreenPushed} />
     </NavigationContainer>
   );
 }

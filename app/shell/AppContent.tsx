@@ -2,7 +2,6 @@ import {
   RootNavigator,
   type RootNavigatorProps,
 } from "@/app/navigation/RootNavigator";
-import { ToastOutlet } from "@/components/ToastOutlet";
 import { AlertProviders } from "@/context/AlertProviders";
 import { FeedProvider } from "@/context/FeedContext";
 import { FollowsProvider } from "@/context/FollowsContext";
@@ -21,7 +20,6 @@ export function AppContent(navigatorProps: RootNavigatorProps) {
           <LocationProvider>
             <AlertProviders>
               <RootNavigator {...navigatorProps} />
-              <ToastOutlet />
               <SuspendedCover />
               <AppEffects />
             </AlertProviders>

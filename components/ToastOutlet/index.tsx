@@ -4,11 +4,15 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
-import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
+import {
+  MIN_TOUCH_SIZE,
+  RADII,
+  SCREEN_PADDING,
+  SPACING,
+} from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
-/** Leaves the header's buttons, on both sides, uncovered. */
-const SIDE_MARGIN = MIN_TOUCH_SIZE + SPACING.md;
+const HEADER_BUTTON_WIDTH = MIN_TOUCH_SIZE + SPACING.md;
 const MAX_TEXT_SCALE = 1.3;
 const VISIBILITY_TIME_MS = 4000;
 
@@ -45,10 +49,21 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Shows toasts over the screen's title, where no control is. Touches pass through them. */
-export function ToastOutlet() {
+export function ToastOutlet({
+  hasHeaderButtons,
+}: {
+  hasHeaderButtons: boolean;
+}) {
   const insets = useSafeAreaInsets();
+  const margin = hasHeaderButtons ? HEADER_BUTTON_WIDTH : SCREEN_PADDING;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.outlet]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.outlet,
+        { left: margin, right: margin },
+      ]}
+    >
       <Toast
         config={TOAST_CONFIG}
         position="top"
@@ -70,7 +85,6 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     justifyContent: "center",
     minHeight: MIN_TOUCH_SIZE,
-    marginHorizontal: SIDE_MARGIN,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
