@@ -11,6 +11,7 @@ import {
 } from "./jobRunner";
 import type { PushContext } from "./pushTask";
 import { addJob, addPushJob, loadDueTasks } from "./pushTaskRepository";
+import { waitForRunner } from "./waitForRunner";
 
 const SWEEP_INTERVAL_MS = 500;
 const RETENTION_INTERVAL_MS = HOUR_MS;
@@ -22,6 +23,9 @@ const RECOVERY_DELAY_MS = SECOND_MS;
 const JOB_POOL_SIZE = JOB_CONCURRENCY + 2;
 
 const JOB_QUERY_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Longer than a push batch, and shorter than the limit on the server's shutdown. */
+const RUNNER_SHUTDOWN_TIMEOUT_MS = 12 * SECOND_MS;
 
 export type PushHealth = {
   apns: "on" | "off";
@@ -64,22 +68,6 @@ async function runSweep(context: PushContext): Promise<void> {
   }
 }
 
-/** Resolves when `runner` has stopped, by itself or because `signal` aborted. */
-async function waitForRunner(
-  runner: Runner,
-  signal: AbortSignal,
-): Promise<void> {
-  // `stop()` rejects for a runner that is already stopping.
-  const stopRunner = () => void runner.stop().catch(() => {});
-  signal.addEventListener("abort", stopRunner);
-  if (signal.aborted) stopRunner();
-  try {
-    await runner.promise;
-  } finally {
-    signal.removeEventListener("abort", stopRunner);
-  }
-}
-
 /** graphile-worker stops its runner after some database errors. */
 async function superviseRunner(
   context: PushContext,
@@ -91,7 +79,7 @@ async function superviseRunner(
   do {
     try {
       runner ??= await startJobRunner(context, pool);
-      await waitForRunner(runner, stopSignal);
+      await waitForRunner(runner, stopSignal, RUNNER_SHUTDOWN_TIMEOUT_MS);
     } catch (error) {
       logger.error({ err: error }, "The job runner failed");
     }
